@@ -1,0 +1,20 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  'standard-navigation',
+  '@react-navigation',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };

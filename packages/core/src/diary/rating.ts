@@ -1,0 +1,9 @@
+export const MAX_RATING = 10;
+
+/** The colour bands of a rating: 0–3, 4–6 and 7–10. */
+export type RatingBand = 'low' | 'medium' | 'high';
+
+export function getRatingBand(rating: number): RatingBand {
+  if (rating <= 3) return 'low';
+  return rating <= 6 ? 'medium' : 'high';
+}
