@@ -1,1 +1,7 @@
-export {};
+export { ALLERGENS, getAllergenName } from './allergens';
+export * from './cross-reactions';
+export { getMedicationName, MEDICATIONS, type Brand } from './medications';
+export * from './search-allergens';
+export * from './search-medications';
+export * from './season';
+export * from './symptoms';
