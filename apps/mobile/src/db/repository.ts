@@ -32,13 +32,14 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 export type Change = {
-  [Type in RecordType]: { action: 'put'; type: Type; record: RecordOf<Type> } | { action: 'delete'; type: Type; id: string };
+  [Type in RecordType]:
+    { action: 'put'; type: Type; record: RecordOf<Type> } | { action: 'delete'; type: Type; id: string };
 }[RecordType];
 
 /** A record of one of `types` matches when any one of the other three criteria does. */
 export interface SearchQuery {
   types: readonly TimedRecordType[];
-  /** A substring of a note, product or dose, compared after `foldText`. */
+  /** A substring of a note, product or dose, compared after `foldText`. An empty text matches nothing. */
   text: string;
   allergenIds: string[];
   medicationIds: string[];
@@ -54,6 +55,7 @@ export interface DiaryBounds {
 
 /**
  * Every write is atomic: when its promise rejects, the stored data is unchanged.
+ * A write rejects when it would leave a reference to a field, allergen or medication that does not exist.
  * The id of a `userAllergens` record is its `allergenId`.
  */
 export interface Repository {
