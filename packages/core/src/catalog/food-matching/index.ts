@@ -1,0 +1,1 @@
+export { suggestAllergenIds } from './suggest-allergens';
