@@ -1,5 +1,6 @@
 export { ALLERGENS, getAllergenName } from './allergens';
 export * from './cross-reactions';
+export * from './food-matching';
 export { getMedicationName, MEDICATIONS, type Brand } from './medications';
 export * from './search-allergens';
 export * from './search-medications';
