@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ALLERGEN_CATEGORIES } from '../diary';
-import { ALLERGENS, getAllergenName } from './allergens';
+import { ALLERGENS, getAllergenName, getSeasonRegion } from './allergens';
 import { createCustomAllergen, getCatalogAllergen } from './fixtures/allergens';
 import { MONTHS } from './season';
 
@@ -109,5 +109,19 @@ describe('getAllergenName', () => {
 
   it('returns a custom name as entered, even when it equals a translation key', () => {
     expect(getAllergenName(createCustomAllergen({ customName: 'birch' }), 'fr')).toBe('birch');
+  });
+});
+
+describe('getSeasonRegion', () => {
+  it.each([
+    ['birch', 'centralEurope'],
+    ['olive', 'mediterranean'],
+    ['cat', undefined],
+  ])('returns the region of %s', (id, expected) => {
+    expect(getSeasonRegion(getCatalogAllergen(id))).toBe(expected);
+  });
+
+  it('returns no region for a custom allergen', () => {
+    expect(getSeasonRegion(createCustomAllergen({ seasonMonths: [4] }))).toBeUndefined();
   });
 });

@@ -20,6 +20,8 @@ interface AllergenDefinition {
   /** Key in mechanisms.json, which holds the hours and the default symptoms. */
   mechanism: string;
   seasonMonths?: number[];
+  /** `mediterranean`, or absent for Central Europe. */
+  seasonRegion?: string;
   suggestedSymptoms?: string[];
 }
 
@@ -35,6 +37,18 @@ const DEFINITIONS_BY_CATEGORY: Record<AllergenCategory, AllergenDefinition[]> = 
   chemical,
   medication,
   other,
+};
+
+const TYPICAL_MECHANISMS: Record<AllergenCategory, keyof typeof mechanisms> = {
+  food: 'ige-food',
+  pollen: 'inhalant',
+  animal: 'inhalant',
+  mite: 'inhalant',
+  mould: 'inhalant',
+  venom: 'venom',
+  chemical: 'contact-dermatitis',
+  medication: 'drug-immediate',
+  other: 'inhalant',
 };
 
 function createAllergen(definition: AllergenDefinition, category: AllergenCategory): Allergen {
@@ -66,4 +80,16 @@ export function getAllergenTerms(allergen: Allergen, language: Language): string
 
 export function getAllergenName(allergen: Allergen, language: Language): string {
   return getAllergenTerms(allergen, language)[0];
+}
+
+/** Returns the profile that a new custom allergen of `category` starts with. */
+export function getTypicalProfile(category: AllergenCategory): ReactionProfile {
+  return mechanisms[TYPICAL_MECHANISMS[category]];
+}
+
+/** Returns the region that the season months describe. A custom or year-round allergen has none. */
+export function getSeasonRegion(allergen: Allergen): 'centralEurope' | 'mediterranean' | undefined {
+  const definition = DEFINITIONS_BY_CATEGORY[allergen.category].find(({ id }) => id === allergen.id);
+  if (!definition?.seasonMonths) return undefined;
+  return definition.seasonRegion === 'mediterranean' ? 'mediterranean' : 'centralEurope';
 }

@@ -1,4 +1,4 @@
-export { ALLERGENS, getAllergenName } from './allergens';
+export { ALLERGENS, getAllergenName, getSeasonRegion, getTypicalProfile } from './allergens';
 export * from './cross-reactions';
 export * from './food-matching';
 export { getMedicationName, MEDICATIONS, type Brand } from './medications';
