@@ -1,8 +1,10 @@
 export { ALLERGENS, getAllergenName, getSeasonRegion, getTypicalProfile } from './allergens';
 export * from './cross-reactions';
+export * from './custom-allergen';
 export * from './food-matching';
 export { getMedicationName, MEDICATIONS, type Brand } from './medications';
 export * from './search-allergens';
 export * from './search-medications';
 export * from './season';
 export * from './symptoms';
+export * from './unlinked-meals';

@@ -1,8 +1,9 @@
+import type { ReactionHours } from '@catkin/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/use-theme';
-import { getCurveGeometry, type ReactionHours } from './reaction-curve-geometry';
+import { getCurveGeometry } from './reaction-curve-geometry';
 
 const HEIGHT = 72;
 

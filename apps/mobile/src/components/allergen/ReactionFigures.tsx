@@ -1,11 +1,9 @@
+import { HOUR_FIELDS, type ReactionHours } from '@catkin/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useTextContext } from '../../hooks/use-text-context';
 import { AppText } from '../AppText';
-import type { ReactionHours } from './reaction-curve-geometry';
-
-const HOUR_FIELDS = ['onsetH', 'peakH', 'durationH'] as const;
 
 export function ReactionFigures({ hours }: { hours: ReactionHours }): ReactElement {
   const { t, formatter } = useTextContext();

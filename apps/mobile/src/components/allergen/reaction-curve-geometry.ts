@@ -1,6 +1,4 @@
-import type { Allergen } from '@catkin/core';
-
-export type ReactionHours = Pick<Allergen, 'onsetH' | 'peakH' | 'durationH'>;
+import type { ReactionHours } from '@catkin/core';
 
 interface CurveGeometry {
   path: string;
