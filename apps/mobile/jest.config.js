@@ -1,3 +1,6 @@
+// A zone with daylight saving time and a non-zero offset exposes date faults that UTC hides.
+process.env.TZ ??= 'Europe/Berlin';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -9,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 
 function createProject(platform) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../hooks/use-theme';
+import { hideToast, useToastStore } from '../store/toast-store';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const TIMEOUT_MS = { message: 4000, actionOrError: 8000 };
+/** Clears the tab bar and a form's Save button. */
+const BOTTOM_OFFSET = 80;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? TIMEOUT_MS.actionOrError : TIMEOUT_MS.message,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+        {isError && <Icon name="alert-circle" color="onError" />}
+        <AppText color={isError ? 'onError' : 'onInverseSurface'} style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <AppText variant="rowTitle" color="inversePrimary" isCompact>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.inverseSurface,
+  },
+  error: { backgroundColor: colors.error },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: { justifyContent: 'center', minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget },
+}));

@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { AppLifecycle } from './app-lifecycle';
+import type { Biometrics } from './biometrics';
+import type { Clock } from './clock';
+import type { Crypto } from './crypto';
+import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { Localization } from './localization';
+import type { TimePickerProps } from './NativeTimePicker';
+import type { ScreenPrivacy } from './screen-privacy';
+import type { SecureStore } from './secure-store';
+
+export interface DeviceCapabilities {
+  appLifecycle: AppLifecycle;
+  biometrics: Biometrics;
+  clock: Clock;
+  crypto: Crypto;
+  files: Files;
+  haptics: Haptics;
+  localization: Localization;
+  screenPrivacy: ScreenPrivacy;
+  secureStore: SecureStore;
+  TimePicker: ComponentType<TimePickerProps>;
+}

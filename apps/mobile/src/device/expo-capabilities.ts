@@ -1,0 +1,24 @@
+import { nativeAppLifecycle } from './app-lifecycle';
+import { expoBiometrics } from './biometrics';
+import { systemClock } from './clock';
+import { expoCrypto } from './crypto';
+import type { DeviceCapabilities } from './device-capabilities';
+import { expoFiles } from './files';
+import { expoHaptics } from './haptics';
+import { expoLocalization } from './localization';
+import { NativeTimePicker } from './NativeTimePicker';
+import { expoScreenPrivacy } from './screen-privacy';
+import { expoSecureStore } from './secure-store';
+
+export const expoCapabilities: DeviceCapabilities = {
+  appLifecycle: nativeAppLifecycle,
+  biometrics: expoBiometrics,
+  clock: systemClock,
+  crypto: expoCrypto,
+  files: expoFiles,
+  haptics: expoHaptics,
+  localization: expoLocalization,
+  screenPrivacy: expoScreenPrivacy,
+  secureStore: expoSecureStore,
+  TimePicker: NativeTimePicker,
+};

@@ -1,0 +1,42 @@
+import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AppDependencies } from '../services/dependencies';
+import { showToast } from '../store/toast-store';
+import { useDependencies } from './use-dependencies';
+import { REFERENCE_DATA_KEY } from './use-reference-data';
+
+export type RunWrite = (write: (dependencies: AppDependencies) => Promise<unknown>) => Promise<boolean>;
+
+/**
+ * Returns a function that runs a write through a service and resolves to whether it succeeded.
+ * A failure shows the error toast. A call made while the previous one is pending is dropped, as for a double tap.
+ */
+export function useDiaryWrite(): RunWrite {
+  const dependencies = useDependencies();
+  const queryClient = useQueryClient();
+  const { t } = useTranslation();
+  const isPendingRef = useRef(false);
+
+  return async (write) => {
+    if (isPendingRef.current) return false;
+    isPendingRef.current = true;
+    try {
+      await write(dependencies);
+      await refreshQueries(queryClient);
+      return true;
+    } catch {
+      showToast({ message: t('common.errors.write'), isError: true });
+      return false;
+    } finally {
+      isPendingRef.current = false;
+    }
+  };
+}
+
+/** Marks every query as stale, and resolves once the reference data, which the other results refer to, is current. */
+export async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  const isReferenceData = ({ queryKey }: Query): boolean => queryKey[0] === REFERENCE_DATA_KEY;
+  await queryClient.invalidateQueries({ predicate: isReferenceData });
+  void queryClient.invalidateQueries({ predicate: (query) => !isReferenceData(query) });
+}

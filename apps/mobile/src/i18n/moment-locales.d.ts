@@ -1,0 +1,2 @@
+// moment ships its locales without type declarations.
+declare module 'moment/locale/*';

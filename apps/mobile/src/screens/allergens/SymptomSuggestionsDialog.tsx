@@ -1,0 +1,73 @@
+import {
+  findSymptomField,
+  getSymptomName,
+  getTypicalProfile,
+  type Allergen,
+  type Language,
+  type SymptomField,
+} from '@catkin/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
+import { useReferenceData } from '../../hooks/use-reference-data';
+import { useTextContext } from '../../hooks/use-text-context';
+import { validateFieldName } from '../../services/field-service';
+import { toggleItem } from './toggle-item';
+
+interface Suggestion {
+  name: string;
+  /** The state of the field that already tracks this symptom, if there is one. */
+  fieldState?: 'active' | 'archived';
+}
+
+/** An existing field keeps its own name, so that ticking it cannot create a second one in another language. */
+function listSuggestions(allergen: Allergen, fields: SymptomField[], language: Language): Suggestion[] {
+  const { suggestedSymptoms } = allergen.suggestedSymptoms.length > 0 ? allergen : getTypicalProfile(allergen.category);
+  return suggestedSymptoms
+    .map((symptomId): Suggestion => {
+      const field = findSymptomField(fields, symptomId);
+      if (!field) return { name: getSymptomName(symptomId, language) };
+      return { name: field.name, fieldState: field.archived ? 'archived' : 'active' };
+    })
+    .filter(({ name }) => !validateFieldName(name, []));
+}
+
+interface SymptomSuggestionsDialogProps {
+  allergen: Allergen;
+  onConfirm: (fieldNames: string[]) => void;
+  onCancel: () => void;
+}
+
+export function SymptomSuggestionsDialog({
+  allergen,
+  onConfirm,
+  onCancel,
+}: SymptomSuggestionsDialogProps): ReactElement {
+  const { t, formatter } = useTextContext();
+  const { symptomFields } = useReferenceData();
+  const [checkedNames, setCheckedNames] = useState<string[]>([]);
+  return (
+    <ConfirmDialog
+      title={t('allergens.suggestions.title')}
+      message={t('allergens.suggestions.message')}
+      confirmLabel={t('allergens.mine.add')}
+      onConfirm={() => onConfirm(checkedNames)}
+      onCancel={onCancel}
+    >
+      <View>
+        {listSuggestions(allergen, symptomFields, formatter.language).map(({ name, fieldState }, index) => (
+          <ChoiceRow
+            key={index}
+            role="checkbox"
+            title={name}
+            detail={fieldState && t(`allergens.suggestions.${fieldState}`)}
+            disabled={fieldState === 'active'}
+            isChecked={fieldState === 'active' || checkedNames.includes(name)}
+            onPress={() => setCheckedNames((names) => toggleItem(names, name))}
+          />
+        ))}
+      </View>
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStackOptions } from './use-stack-options';
+
+export function DiaryLayout(): ReactElement {
+  return <Stack screenOptions={useStackOptions()} />;
+}

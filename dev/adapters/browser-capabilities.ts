@@ -1,0 +1,24 @@
+import type { DeviceCapabilities } from '@catkin/mobile/src/device/device-capabilities';
+import { expoCapabilities } from '@catkin/mobile/src/device/expo-capabilities';
+import { browserFiles } from './browser-files';
+import { BrowserTimePicker } from './BrowserTimePicker';
+
+/** Replaces the capabilities that a browser lacks. `namespace` separates one scenario's PIN from another's. */
+export function createBrowserCapabilities(namespace: string): DeviceCapabilities {
+  return {
+    ...expoCapabilities,
+    biometrics: {
+      getEnrolledType: async () => 'fingerprint',
+      authenticate: async ({ promptMessage }) => window.confirm(promptMessage),
+    },
+    files: browserFiles,
+    haptics: { playStep: () => {}, playError: () => {} },
+    screenPrivacy: { setEnabled: async () => {} },
+    secureStore: {
+      get: async (key) => localStorage.getItem(`${namespace}/${key}`),
+      set: async (key, value) => localStorage.setItem(`${namespace}/${key}`, value),
+      delete: async (key) => localStorage.removeItem(`${namespace}/${key}`),
+    },
+    TimePicker: BrowserTimePicker,
+  };
+}

@@ -1,0 +1,29 @@
+import { getDeviceDate, type Diary } from '@catkin/core';
+import type { AppDependencies } from '@catkin/mobile/src/services/dependencies';
+import { createDemoDiary } from './demo-diary';
+import { createLongNamesDiary } from './long-names-diary';
+
+interface Scenario {
+  /** Runs at each page load, before the first screen. */
+  seed(dependencies: AppDependencies): Promise<void>;
+  fault?: string;
+}
+
+/** Keeps a diary that already reaches today, so that edits survive a reload. */
+async function seedDiary({ repository, clock }: AppDependencies, createDiary: (nowMs: number) => Diary): Promise<void> {
+  const nowMs = clock.getNowMs();
+  if ((await repository.getBounds())?.dateRange.endDate === getDeviceDate(nowMs)) return;
+  await repository.replaceAll(createDiary(nowMs), { disclaimerAccepted: true });
+}
+
+const seedDemo = (dependencies: AppDependencies): Promise<void> =>
+  seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 90));
+
+export const SCENARIOS = new Map<string, Scenario>([
+  ['empty', { seed: ({ repository }) => repository.updateSettings({ disclaimerAccepted: true }) }],
+  ['demo', { seed: seedDemo }],
+  ['first-week', { seed: (dependencies) => seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 5)) }],
+  ['long-names', { seed: (dependencies) => seedDiary(dependencies, createLongNamesDiary) }],
+  ['ten-years', { seed: (dependencies) => seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 3650)) }],
+  ['storage-error', { seed: seedDemo, fault: 'open' }],
+]);
