@@ -112,7 +112,7 @@ export interface BeforeAfterSummary {
  * Why an allergen has too few entries in a group.
  * - `fewEntries`: more logging will help.
  * - `runIn`: unexposed entries exist, but in the first week, where they do not count.
- * - `loggedDaily`: it is logged on almost every day, so hardly any entry is unexposed.
+ * - `loggedDaily`: it is logged so often that hardly any entry is unexposed.
  * - `windowBetweenEntries`: it is logged often enough, but its short window falls between the entries.
  */
 export type DataGapCause = 'fewEntries' | 'runIn' | 'loggedDaily' | 'windowBetweenEntries';
@@ -122,7 +122,7 @@ export interface DataGap {
   /** The fields whose pair is insufficient. */
   fieldIds: string[];
   cause: DataGapCause;
-  /** The smaller group of the pair that is closest to sufficient. */
+  /** In the pair that is closest to sufficient: `exposed` while that group is too small, then `unexposed`. */
   limitingGroup: 'exposed' | 'unexposed';
   /** The size of that group, below `MIN_GROUP_SIZE`: the 3 of "3 of 5". */
   entryCount: number;

@@ -1,10 +1,8 @@
-// Landing by 05:20, with these signatures:
-//   analyzeDiaryInSteps(input: AnalysisInput): Generator<AnalysisProgress, Analysis>  (cancel by not calling next)
-//   analyzeDiary(input: AnalysisInput): Analysis
-//   getFindingDetail(input: AnalysisInput, pair: TriggerPair): FindingDetail
 export type { Interval } from '../statistics/interval';
 export type * from './analysis-types';
+export { analyzeDiary, analyzeDiaryInSteps } from './analyze-diary';
 export { getStrength } from './effect-size';
+export { getFindingDetail } from './finding-detail';
 export type * from './finding-types';
 export { getAnalysisLoadRange } from './load-range';
 export { listMedicationFindings } from './medication-findings';
