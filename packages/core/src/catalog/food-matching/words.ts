@@ -6,11 +6,14 @@ const WORD_PATTERN = /[a-z\u00f8\u0100-\u1fff\u3040-\ud7af]+|[,;&+/()]|-(?=[ ,/]
 const POSSESSIVE_PATTERN = /'s\b/g;
 /** "ae", "oe" and "ue" stand for umlauts, except where a compound continues with "ei" (Soja-eis). */
 const UMLAUT_DIGRAPH_PATTERN = /([aou])e(?!i)/g;
+/** Without the accent, "pâté" (meat) would be "pâte" (dough), and "glacé" (iced) would be "glace" (ice cream). */
+const FRENCH_HOMOGRAPH_PATTERN = /\b(p[aâ]t|glac)é(?!e)/gi;
 const MIN_BASE_FORM_LENGTH = 3;
 
 /** Returns `text` in the spelling that the lexicon of `language` is indexed by. */
 export function normalizeSpelling(text: string, language: Language): string {
-  const foldedText = foldText(text).replace(POSSESSIVE_PATTERN, '').replace(/ -/g, ' ');
+  const distinctText = language === 'fr' ? text.replace(FRENCH_HOMOGRAPH_PATTERN, '$1ee') : text;
+  const foldedText = foldText(distinctText).replace(POSSESSIVE_PATTERN, '').replace(/ -/g, ' ');
   return language === 'de' ? foldedText.replace(UMLAUT_DIGRAPH_PATTERN, '$1') : foldedText;
 }
 
