@@ -28,7 +28,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `expo export --platform web --output-dir output/preview && tsx scripts/serve-preview.ts ${PREVIEW_PORT}`,
+        command: `expo export --platform web --output-dir output/preview && vite preview --outDir output/preview --port ${PREVIEW_PORT}`,
         port: PREVIEW_PORT,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         timeout: 600_000,

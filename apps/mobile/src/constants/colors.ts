@@ -24,7 +24,7 @@ const LIGHT_COLORS = {
   onSurface: '#2C3531',
   onSurfaceVariant: '#61716B',
   divider: '#E4E9E4',
-  outline: '#86988F',
+  outline: '#83958C',
   error: '#C71111',
   onError: '#FFFFFF',
   errorContainer: '#FED7D7',
