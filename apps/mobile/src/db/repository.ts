@@ -18,6 +18,8 @@ export interface Settings {
   /** `null` follows the device locale. */
   language: Language | null;
   appearance: Appearance;
+  /** Kept beside the diary, so that a secure store that loses the PIN cannot unlock it. Never in a backup. */
+  pinEnabled: boolean;
   biometrics: boolean;
   disclaimerAccepted: boolean;
   lastExportedAt: Timestamp | null;
@@ -26,6 +28,7 @@ export interface Settings {
 export const DEFAULT_SETTINGS: Settings = {
   language: null,
   appearance: 'system',
+  pinEnabled: false,
   biometrics: false,
   disclaimerAccepted: false,
   lastExportedAt: null,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
+import type { NativeAppearance } from './appearance';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { Crypto } from './crypto';
@@ -11,6 +12,7 @@ import type { ScreenPrivacy } from './screen-privacy';
 import type { SecureStore } from './secure-store';
 
 export interface DeviceCapabilities {
+  appearance: NativeAppearance;
   appLifecycle: AppLifecycle;
   biometrics: Biometrics;
   clock: Clock;

@@ -1,4 +1,5 @@
 import { nativeAppLifecycle } from './app-lifecycle';
+import { nativeAppearance } from './appearance';
 import { expoBiometrics } from './biometrics';
 import { systemClock } from './clock';
 import { expoCrypto } from './crypto';
@@ -11,6 +12,7 @@ import { expoScreenPrivacy } from './screen-privacy';
 import { expoSecureStore } from './secure-store';
 
 export const expoCapabilities: DeviceCapabilities = {
+  appearance: nativeAppearance,
   appLifecycle: nativeAppLifecycle,
   biometrics: expoBiometrics,
   clock: systemClock,

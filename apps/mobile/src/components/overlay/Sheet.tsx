@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
     <Overlay label={title} onClose={onClose}>
       <BottomSheet
         accessible={false}
-        accessibilityRole={null}
+        accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
         onClose={onClose}

@@ -4,10 +4,12 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { THEMES } from '../../constants/colors';
+import { useDependencies } from '../../hooks/use-dependencies';
 import { useReferenceDataQuery } from '../../hooks/use-reference-data';
 import { ThemeContext } from '../../hooks/use-theme';
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
+  const nativeAppearance = useDependencies().appearance;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useReferenceDataQuery().data?.settings.appearance ?? 'system';
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance];
@@ -17,6 +19,10 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
     const { background, surface, divider, primary } = theme.colors;
     return { ...baseTheme, colors: { ...baseTheme.colors, background, primary, card: surface, border: divider } };
   }, [theme]);
+
+  useEffect(() => {
+    nativeAppearance.setColorScheme(appearance);
+  }, [nativeAppearance, appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
