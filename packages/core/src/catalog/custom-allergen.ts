@@ -4,9 +4,9 @@ export const HOUR_FIELDS = ['onsetH', 'peakH', 'durationH'] as const;
 export type HourField = (typeof HOUR_FIELDS)[number];
 export type ReactionHours = Record<HourField, number>;
 
-type AllergenNameError = 'empty' | 'tooLong' | 'duplicate';
+export type AllergenNameError = 'empty' | 'tooLong' | 'duplicate';
 type HoursError = DecimalError | 'outOfRange' | 'zeroDuration' | 'peakOutsideWindow';
-type HoursErrors = Partial<Record<HourField, HoursError>>;
+export type HoursErrors = Partial<Record<HourField, HoursError>>;
 
 /** Absorbs the rounding of `onsetH + durationH`, as in 0.7 + 0.1. */
 const TOLERANCE_H = 1e-9;

@@ -7,12 +7,12 @@ export interface AllergenFilter {
   isMineOnly: boolean;
 }
 
-export const EMPTY_FILTER: AllergenFilter = { query: '', isMineOnly: false };
+export type EmptyCause = 'query' | 'noneMine' | 'filters';
 
 interface FilterResult {
   allergens: Allergen[];
-  /** Whether the query alone, without the category and the toggle, matches anything. */
-  hasQueryMatches: boolean;
+  /** Why `allergens` is empty, when it is. */
+  emptyCause: EmptyCause;
 }
 
 export function applyFilter(
@@ -22,10 +22,11 @@ export function applyFilter(
   language: Language,
 ): FilterResult {
   const queryMatches = searchAllergens(allergens, filter.query, language);
+  if (queryMatches.length === 0) return { allergens: [], emptyCause: 'query' };
   return {
     allergens: queryMatches
       .filter(({ category }) => !filter.category || category === filter.category)
       .filter(({ id }) => !filter.isMineOnly || myIds.has(id)),
-    hasQueryMatches: queryMatches.length > 0,
+    emptyCause: filter.isMineOnly && myIds.size === 0 ? 'noneMine' : 'filters',
   };
 }

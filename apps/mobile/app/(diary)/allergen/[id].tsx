@@ -1,0 +1,1 @@
+export { AllergenProfileScreen as default } from '../../../src/screens/allergens/AllergenProfileScreen';

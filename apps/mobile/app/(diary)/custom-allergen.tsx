@@ -1,0 +1,1 @@
+export { CustomAllergenScreen as default } from '../../src/screens/allergens/CustomAllergenScreen';

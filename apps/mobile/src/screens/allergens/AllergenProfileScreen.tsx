@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AllergenProfile } from '../../components/allergen/AllergenProfile';
+import { AppText } from '../../components/AppText';
+import { goBack } from '../../components/go-back';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useDiaryWrite } from '../../hooks/use-diary-write';
+import { useTextContext } from '../../hooks/use-text-context';
+import { deleteCustomAllergen } from '../../services/allergen-service';
+import { showToast } from '../../store/toast-store';
+import { NotFoundScreen } from '../app/NotFoundScreen';
+import { AddAllergenFlow } from './AddAllergenFlow';
+import { DeleteAllergenDialog } from './DeleteAllergenDialog';
+import { MyAllergenButton } from './MyAllergenButton';
+import { getProfileHref } from './profile-href';
+import { ProfileTitle } from './ProfileTitle';
+
+export function AllergenProfileScreen(): ReactElement {
+  const { id, add } = useLocalSearchParams<{ id: string; add?: string }>();
+  const { t, catalog } = useTextContext();
+  const runWrite = useDiaryWrite();
+  const [overlay, setOverlay] = useState<'add' | 'delete' | undefined>(add ? 'add' : undefined);
+  const allergen = catalog.findAllergen(id);
+  const closeOverlay = (): void => setOverlay(undefined);
+
+  async function deleteAllergen(): Promise<void> {
+    if (!(await runWrite((dependencies) => deleteCustomAllergen(dependencies, id)))) return;
+    showToast({ message: t('allergens.delete.done') });
+    goBack();
+  }
+
+  // After a deletion, the screen stays blank while it slides out.
+  if (!allergen) return overlay === 'delete' ? <Screen>{null}</Screen> : <NotFoundScreen />;
+
+  const header = (
+    <ScreenHeader navigation="back">
+      {allergen.isCustom && (
+        <>
+          <IconButton icon="trash-outline" label={t('allergens.delete.action')} onPress={() => setOverlay('delete')} />
+          <IconButton
+            icon="create-outline"
+            label={t('allergens.form.editTitle')}
+            onPress={() => router.push({ pathname: '/custom-allergen', params: { id } })}
+          />
+        </>
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen header={header} footer={<MyAllergenButton allergenId={id} onAdd={() => setOverlay('add')} />}>
+      <ProfileTitle allergen={allergen} />
+      <AllergenProfile allergen={allergen} onSelectAllergen={(partner) => router.push(getProfileHref(partner.id))} />
+      <AppText variant="detail" color="onSurfaceVariant">
+        {t('allergens.profile.notice')}
+      </AppText>
+      {overlay === 'add' && <AddAllergenFlow allergen={allergen} onClose={closeOverlay} />}
+      {overlay === 'delete' && (
+        <DeleteAllergenDialog allergenId={id} onConfirm={deleteAllergen} onCancel={closeOverlay} />
+      )}
+    </Screen>
+  );
+}

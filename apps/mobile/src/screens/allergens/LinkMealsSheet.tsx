@@ -1,0 +1,84 @@
+import { getLocalDate, type FoodEntry } from '@catkin/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { DialogActions } from '../../components/overlay/DialogActions';
+import { Sheet } from '../../components/overlay/Sheet';
+import { useDiaryWrite } from '../../hooks/use-diary-write';
+import { useTextContext } from '../../hooks/use-text-context';
+import { linkMeals, unlinkMeals } from '../../services/allergen-service';
+import { showToast } from '../../store/toast-store';
+import { toggleItem } from './toggle-item';
+
+/** A sheet is not virtualised, and years of meals can hold hundreds of matching products. */
+const PAGE_SIZE = 30;
+
+interface LinkMealsSheetProps {
+  allergenId: string;
+  /** One group for each product, newest entry first. */
+  mealGroups: FoodEntry[][];
+  onClose: () => void;
+}
+
+export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsSheetProps): ReactElement {
+  const { t, catalog, formatter } = useTextContext();
+  const runWrite = useDiaryWrite();
+  const [checkedGroups, setCheckedGroups] = useState(mealGroups);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const checkedFoods = checkedGroups.flat();
+
+  async function linkCheckedFoods(): Promise<void> {
+    if (!(await runWrite((dependencies) => linkMeals(dependencies, allergenId, checkedFoods)))) return;
+    const foodIds = new Set(checkedFoods.map(({ id }) => id));
+    showToast({
+      message: t('allergens.meals.linked', { count: foodIds.size }),
+      action: {
+        label: t('common.actions.undo'),
+        onPress: () => runWrite((dependencies) => unlinkMeals(dependencies, allergenId, foodIds)),
+      },
+    });
+    onClose();
+  }
+
+  const footer = (
+    <DialogActions
+      confirmLabel={t('allergens.meals.link', { count: checkedFoods.length })}
+      cancelLabel={t('allergens.meals.skip')}
+      isConfirmDisabled={checkedFoods.length === 0}
+      onConfirm={linkCheckedFoods}
+      onCancel={onClose}
+    />
+  );
+
+  return (
+    <Sheet title={t('allergens.meals.title')} onClose={onClose} footer={footer}>
+      <AppText color="onSurfaceVariant">
+        {t('allergens.meals.message', { name: catalog.getAllergenName(allergenId) })}
+      </AppText>
+      <View>
+        {mealGroups.slice(0, visibleCount).map((group) => (
+          <ChoiceRow
+            key={group[0].id}
+            role="checkbox"
+            title={group[0].product}
+            detail={t('allergens.meals.detail', {
+              count: group.length,
+              date: formatter.formatDate(getLocalDate(group[0].timestamp), 'dayMonthYear'),
+            })}
+            isChecked={checkedGroups.includes(group)}
+            onPress={() => setCheckedGroups((groups) => toggleItem(groups, group))}
+          />
+        ))}
+      </View>
+      {visibleCount < mealGroups.length && (
+        <Button
+          variant="secondary"
+          label={t('allergens.meals.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Sheet>
+  );
+}

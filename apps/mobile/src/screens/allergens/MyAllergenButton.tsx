@@ -1,0 +1,35 @@
+import type { UserAllergen } from '@catkin/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useDiaryWrite } from '../../hooks/use-diary-write';
+import { useReferenceData } from '../../hooks/use-reference-data';
+import { removeUserAllergen, restoreUserAllergen } from '../../services/allergen-service';
+import { showToast } from '../../store/toast-store';
+
+export function MyAllergenButton({ allergenId, onAdd }: { allergenId: string; onAdd: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const runWrite = useDiaryWrite();
+  const userAllergen = useReferenceData().userAllergens.find((record) => record.allergenId === allergenId);
+
+  async function removeAllergen(record: UserAllergen): Promise<void> {
+    if (!(await runWrite((dependencies) => removeUserAllergen(dependencies, allergenId)))) return;
+    showToast({
+      message: t('allergens.mine.removed'),
+      action: {
+        label: t('common.actions.undo'),
+        onPress: () => runWrite((dependencies) => restoreUserAllergen(dependencies, record)),
+      },
+    });
+  }
+
+  if (!userAllergen) return <Button icon="add" label={t('allergens.mine.add')} onPress={onAdd} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="bookmark"
+      label={t('allergens.mine.remove')}
+      onPress={() => removeAllergen(userAllergen)}
+    />
+  );
+}
