@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/use-theme';
@@ -13,10 +17,18 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** The tab bar already covers the bottom inset. */
   isInTabs?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function Screen({ header, footer, isScrollable = true, isInTabs, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isInTabs,
+  scrollViewRef,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -28,6 +40,7 @@ export function Screen({ header, footer, isScrollable = true, isInTabs, children
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={heightAboveKeyboard + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
