@@ -1,31 +1,40 @@
+import type { Indicator } from '../statistics/indicator';
 import type { Design } from './design';
-import type { Indicator, IndicatorTest, SymptomModel } from './symptom-model';
+import { fitSymptomModel, type ExposureTest, type SymptomModel } from './symptom-model';
 import type { TableRow } from './trigger-table';
 
 /** Weighted Bonferroni factors: the profile window gets half of the error rate, and each shifted window a sixth. */
 const WINDOW_MULTIPLIERS = [2, 6, 6, 6];
 const SELECTION_LEVEL = 0.01;
 
-/** The test of one allergen for one symptom, given the other selected allergens. */
-export interface AllergenTest {
-  allergenIndex: number;
+interface WindowTest {
   /** The window with the smallest multiplied p. */
   windowIndex: number;
   /** That multiplied p, at most 1. */
   pValue: number;
   /** The adjusted p of the profile window, not multiplied. */
   profilePValue: number;
+}
+
+/** The test of one allergen for one symptom, given the other selected allergens. */
+export interface AllergenTest extends WindowTest {
+  row: TableRow;
+  /** The allergen's exposed rows, by window index. */
+  exposedRows: Indicator[];
   /** The indicators of the other selected allergens. */
   covariates: Indicator[];
 }
 
-function testWindows(
-  test: IndicatorTest,
-  row: TableRow,
-  exposedRows: Indicator[],
-): Omit<AllergenTest, 'allergenIndex' | 'covariates'> {
+export interface SymptomSelection {
+  ratings: Int8Array;
+  model: SymptomModel;
+  /** The last round, by allergen index. */
+  tests: AllergenTest[];
+}
+
+function testWindows(testExposure: ExposureTest, row: TableRow, exposedRows: Indicator[]): WindowTest {
   const adjustedPValues = row.windowComparisons.map(({ isSufficient }, index) =>
-    isSufficient ? test(exposedRows[index]) : 1,
+    isSufficient ? testExposure(exposedRows[index]) : 1,
   );
   const multipliedPValues = adjustedPValues.map((pValue, index) => pValue * WINDOW_MULTIPLIERS[index]);
   const smallestPValue = Math.min(...multipliedPValues);
@@ -36,38 +45,41 @@ function testWindows(
   };
 }
 
-/** Tests every allergen once, each given the `selected` allergens other than itself. */
+/**
+ * Tests every allergen, given the selected allergens other than itself. Those enter with all of their windows: a real
+ * reaction rarely fits one window, and the rest of it would be credited to whatever is eaten alongside.
+ */
 function testAllergens(
   design: Design,
   model: SymptomModel,
   rows: TableRow[],
   selected: AllergenTest[],
 ): AllergenTest[] {
-  const listCovariates = (tests: AllergenTest[]): Indicator[] =>
-    tests.flatMap(({ allergenIndex }) => design.exposedRows[allergenIndex]);
-  const sharedTest = model.createTest(listCovariates(selected));
+  const testUnselected = model.createTest(selected.flatMap((test) => test.exposedRows));
   return rows.map((row, allergenIndex) => {
-    const others = selected.filter((test) => test.allergenIndex !== allergenIndex);
-    const covariates = listCovariates(others);
-    const test = others.length === selected.length ? sharedTest : model.createTest(covariates);
-    return { allergenIndex, covariates, ...testWindows(test, row, design.exposedRows[allergenIndex]) };
+    const exposedRows = design.exposedRows[allergenIndex];
+    const others = selected.filter((test) => test.row !== row);
+    const covariates = others.flatMap((test) => test.exposedRows);
+    const testExposure = others.length === selected.length ? testUnselected : model.createTest(covariates);
+    return { row, exposedRows, covariates, ...testWindows(testExposure, row, exposedRows) };
   });
 }
 
-/** Runs forward selection for one symptom, yielding after each round. Returns the last round, by allergen index. */
+/** Runs forward selection on the table `rows` of one symptom, and yields before each round. */
 export function* selectAllergens(
   design: Design,
-  model: SymptomModel,
+  ratings: Int8Array,
   rows: TableRow[],
-): Generator<void, AllergenTest[]> {
+): Generator<void, SymptomSelection> {
+  const model = fitSymptomModel(design, ratings);
   const selected: AllergenTest[] = [];
   while (true) {
-    const tests = testAllergens(design, model, rows, selected);
     yield;
-    const candidates = tests
-      .filter(({ pValue }) => pValue < SELECTION_LEVEL)
-      .filter(({ allergenIndex }) => selected.every((test) => test.allergenIndex !== allergenIndex));
-    if (candidates.length === 0) return tests;
+    const tests = testAllergens(design, model, rows, selected);
+    const candidates = tests.filter(
+      ({ row, pValue }) => pValue < SELECTION_LEVEL && selected.every((test) => test.row !== row),
+    );
+    if (candidates.length === 0) return { ratings, model, tests };
     selected.push(candidates.reduce((best, test) => (test.pValue < best.pValue ? test : best)));
   }
 }

@@ -1,7 +1,7 @@
 import type { Timeline } from './timeline';
 import { findRowsInWindow, MEDICATION_WINDOW } from './windows';
 
-export const NOON_HOUR = 12;
+const NOON_HOUR = 12;
 
 /** The timeline with its indicators, each stored sparsely as the ascending rows in which it is 1. */
 export interface Design extends Timeline {
@@ -9,6 +9,7 @@ export interface Design extends Timeline {
   exposedRows: number[][][];
   /** The rows within 24 h after any intake. */
   medicatedRows: number[];
+  pmRows: number[];
   /** The regression predictors that are 1 in each row: allergen indexes, then `medicatedPredictor`, then pm. */
   rowPredictors: number[][];
   medicatedPredictor: number;
@@ -34,6 +35,7 @@ export function createDesign(timeline: Timeline): Design {
     ...timeline,
     exposedRows,
     medicatedRows,
+    pmRows,
     rowPredictors,
     medicatedPredictor: allergens.length,
     predictorCount: predictorRows.length,

@@ -1,116 +1,64 @@
 import { correctPValues } from '../statistics/benjamini-hochberg';
-import { selectAllergens, type AllergenTest } from './allergen-selection';
+import { selectAllergens, type AllergenTest, type SymptomSelection } from './allergen-selection';
 import type { Evidence, TriggerPair } from './analysis-types';
-import { sumRatings } from './comparison';
+import { findConfoundingAllergenId } from './confounding-allergen';
 import type { Design } from './design';
 import { isPositiveFinding } from './effect-size';
-import { fitSymptomModel, type SymptomModel } from './symptom-model';
-import { SIGNIFICANCE_LEVEL } from './thresholds';
+import { findInseparableAllergenIds } from './inseparable-allergens';
+import { mapYields } from './map-yields';
 import type { TableRow } from './trigger-table';
-import { findRowsInWindow } from './windows';
 
 const FALSE_DISCOVERY_RATE = 0.03;
-const MIN_CONFOUNDING_SHARE = 0.5;
 
-interface CheckedPair {
-  row: TableRow;
-  test: AllergenTest;
-  correctedPValue: number | null;
+/** Has no value for an insufficient pair. */
+type CorrectedPValues = Map<AllergenTest, number>;
+
+function correctTests(selections: SymptomSelection[]): CorrectedPValues {
+  const tests = selections.flatMap((selection) => selection.tests).filter(({ row }) => row.comparison.isSufficient);
+  const correctedPValues = correctPValues(tests.map(({ pValue }) => pValue));
+  return new Map(tests.map((test, index) => [test, correctedPValues[index]]));
 }
 
-interface CheckedSymptom {
-  ratings: Int8Array;
-  model: SymptomModel;
-  pairs: CheckedPair[];
+function getEvidence({ comparison }: TableRow, isRobust: boolean, isConfounded: boolean): Evidence {
+  if (!comparison.isSufficient) return 'insufficient';
+  if (isRobust) return 'robust';
+  if (isConfounded) return 'confounded';
+  return isPositiveFinding(comparison) ? 'tentative' : 'none';
 }
 
-function isRobust({ row, test, correctedPValue }: CheckedPair): boolean {
-  if (correctedPValue === null || correctedPValue > FALSE_DISCOVERY_RATE) return false;
-  return isPositiveFinding(row.windowComparisons[test.windowIndex]);
-}
+function gradePairs(design: Design, selection: SymptomSelection, correctedPValues: CorrectedPValues): TriggerPair[] {
+  const { ratings, model, tests } = selection;
+  const robustTests = tests
+    .filter((test) => (correctedPValues.get(test) ?? 1) <= FALSE_DISCOVERY_RATE)
+    .filter(({ row, windowIndex }) => isPositiveFinding(row.windowComparisons[windowIndex]));
 
-/** Returns the allergens that, placed in the same window, leave the robust pair without a significant effect. */
-function findInseparableAllergenIds(design: Design, model: SymptomModel, { row, test }: CheckedPair): string[] {
-  const { window } = row.windowComparisons[test.windowIndex];
-  const exposedRows = design.exposedRows[test.allergenIndex][test.windowIndex];
-  return design.allergens
-    .filter(({ id }) => id !== row.allergenId)
-    .filter(({ times }) => {
-      const otherRows = findRowsInWindow(design.entryTimes, times, window);
-      return model.createTest([...test.covariates, otherRows])(exposedRows) >= SIGNIFICANCE_LEVEL;
-    })
-    .map(({ id }) => id);
-}
-
-/** Returns the robust allergen that shares the most exposed entries with the pair, if it may explain the pair. */
-function findConfoundingAllergenId(design: Design, symptom: CheckedSymptom, { row, test }: CheckedPair): string | null {
-  if (!isPositiveFinding(row.comparison) || test.profilePValue < SIGNIFICANCE_LEVEL) return null;
-  const exposedRows = new Set(design.exposedRows[test.allergenIndex][0]);
-  const countSharedEntries = (otherRows: number[]): number =>
-    sumRatings(
-      symptom.ratings,
-      otherRows.filter((otherRow) => exposedRows.has(otherRow)),
-    ).count;
-  const candidates = symptom.pairs
-    .filter(isRobust)
-    .map((other) => {
-      const otherRows = design.exposedRows[other.test.allergenIndex];
-      const sharedCount = Math.max(
-        countSharedEntries(otherRows[0]),
-        countSharedEntries(otherRows[other.test.windowIndex]),
-      );
-      return { allergenId: other.row.allergenId, sharedCount };
-    })
-    .filter(({ sharedCount }) => sharedCount >= MIN_CONFOUNDING_SHARE * row.comparison.test.count)
-    .sort((left, right) => right.sharedCount - left.sharedCount);
-  return candidates.length === 0 ? null : candidates[0].allergenId;
-}
-
-function getEvidence(pair: CheckedPair, confoundingAllergenId: string | null): Evidence {
-  if (!pair.row.comparison.isSufficient) return 'insufficient';
-  if (isRobust(pair)) return 'robust';
-  if (confoundingAllergenId !== null) return 'confounded';
-  return isPositiveFinding(pair.row.comparison) ? 'tentative' : 'none';
-}
-
-function gradePair(design: Design, symptom: CheckedSymptom, pair: CheckedPair): TriggerPair {
-  const { row, test, correctedPValue } = pair;
-  const isRobustPair = isRobust(pair);
-  const confoundingAllergenId = isRobustPair ? null : findConfoundingAllergenId(design, symptom, pair);
-  return {
-    ...row,
-    evidence: getEvidence(pair, confoundingAllergenId),
-    robustWindow: isRobustPair ? row.windowComparisons[test.windowIndex].window : null,
-    correctedPValue,
-    confoundingAllergenId,
-    inseparableAllergenIds: isRobustPair ? findInseparableAllergenIds(design, symptom.model, pair) : [],
-  };
+  return tests.map((test) => {
+    const isRobust = robustTests.includes(test);
+    const confoundingAllergenId = isRobust ? null : findConfoundingAllergenId(ratings, test, robustTests);
+    return {
+      ...test.row,
+      evidence: getEvidence(test.row, isRobust, confoundingAllergenId !== null),
+      robustWindow: isRobust ? test.row.windowComparisons[test.windowIndex].window : null,
+      correctedPValue: correctedPValues.get(test) ?? null,
+      confoundingAllergenId,
+      inseparableAllergenIds: isRobust ? findInseparableAllergenIds(design, model, test) : [],
+    };
+  });
 }
 
 /** Adds the evidence level to each row of `table`, which has one list of rows per field. Yields its completed share. */
 export function* checkEvidence(design: Design, table: TableRow[][]): Generator<number, TriggerPair[]> {
-  const symptoms: CheckedSymptom[] = [];
+  const selections: SymptomSelection[] = [];
   for (const [fieldIndex, rows] of table.entries()) {
-    const { ratings } = design.fields[fieldIndex];
-    const model = fitSymptomModel(design, ratings);
-    const selection = selectAllergens(design, model, rows);
-    let round = selection.next();
-    for (; !round.done; round = selection.next()) yield fieldIndex / table.length;
-    symptoms.push({
-      ratings,
-      model,
-      pairs: round.value.map((test, index) => ({ row: rows[index], test, correctedPValue: null })),
-    });
+    const rounds = selectAllergens(design, design.fields[fieldIndex].ratings, rows);
+    selections.push(yield* mapYields(rounds, () => fieldIndex / table.length));
+    yield (fieldIndex + 1) / table.length;
   }
 
-  const testedPairs = symptoms.flatMap(({ pairs }) => pairs).filter(({ row }) => row.comparison.isSufficient);
-  correctPValues(testedPairs.map(({ test }) => test.pValue)).forEach((correctedPValue, index) => {
-    testedPairs[index].correctedPValue = correctedPValue;
-  });
-
+  const correctedPValues = correctTests(selections);
   const triggers: TriggerPair[] = [];
-  for (const symptom of symptoms) {
-    triggers.push(...symptom.pairs.map((pair) => gradePair(design, symptom, pair)));
+  for (const selection of selections) {
+    triggers.push(...gradePairs(design, selection, correctedPValues));
     yield 1;
   }
   return triggers;

@@ -18,9 +18,14 @@ export interface Likelihood {
 
 type LikelihoodFunction = (parameters: number[]) => Likelihood;
 
-/** Takes one Newton step, halved until the likelihood does not fall. Returns null when no such step exists. */
-function takeStep(evaluate: LikelihoodFunction, current: Likelihood): Likelihood | null {
-  const step = solveCholesky(decomposeCholesky(current.information, PIVOT_TOLERANCE), current.gradient);
+export interface Maximum {
+  parameters: number[];
+  /** Infinite when the likelihood is flat along parameter `index`. */
+  getStandardError: (index: number) => number;
+}
+
+/** Takes `step`, halved until the likelihood does not fall. Returns null when no such step exists. */
+function takeStep(evaluate: LikelihoodFunction, current: Likelihood, step: number[]): Likelihood | null {
   const minLogLikelihood = current.logLikelihood - ROUNDING_TOLERANCE * (1 + Math.abs(current.logLikelihood));
   for (let halvingCount = 0; halvingCount <= MAX_HALVING_COUNT; halvingCount++) {
     const stepSize = 0.5 ** halvingCount;
@@ -30,19 +35,21 @@ function takeStep(evaluate: LikelihoodFunction, current: Likelihood): Likelihood
   return null;
 }
 
-/** Returns the maximum of a concave log-likelihood, or null when 50 iterations from `start` do not converge. */
-export function maximizeLikelihood(evaluate: LikelihoodFunction, start: Likelihood): Likelihood | null {
-  let current: Likelihood | null = start;
-  for (let iteration = 0; current !== null; iteration++) {
-    if (current.gradient.every((slope) => Math.abs(slope) < GRADIENT_TOLERANCE)) return current;
-    current = iteration < MAX_ITERATION_COUNT ? takeStep(evaluate, current) : null;
-  }
-  return null;
+function getStandardError(informationFactor: TriangularMatrix, index: number): number {
+  const unitVector = informationFactor.map((_, row) => (row === index ? 1 : 0));
+  const variance = solveCholesky(informationFactor, unitVector)[index];
+  return variance > 0 ? Math.sqrt(variance) : Infinity;
 }
 
-/** Returns the standard error of parameter `index` at `maximum`: infinite when the likelihood is flat along it. */
-export function getStandardError({ information }: Likelihood, index: number): number {
-  const unitVector = information.map((_, row) => (row === index ? 1 : 0));
-  const variance = solveCholesky(decomposeCholesky(information, PIVOT_TOLERANCE), unitVector)[index];
-  return variance > 0 ? Math.sqrt(variance) : Infinity;
+/** Returns the maximum of a concave log-likelihood, or null when 50 iterations from `start` do not converge. */
+export function maximizeLikelihood(evaluate: LikelihoodFunction, start: Likelihood): Maximum | null {
+  let current: Likelihood | null = start;
+  for (let iteration = 0; iteration <= MAX_ITERATION_COUNT && current !== null; iteration++) {
+    const factor = decomposeCholesky(current.information, PIVOT_TOLERANCE);
+    if (current.gradient.every((slope) => Math.abs(slope) < GRADIENT_TOLERANCE)) {
+      return { parameters: current.parameters, getStandardError: (index) => getStandardError(factor, index) };
+    }
+    current = takeStep(evaluate, current, solveCholesky(factor, current.gradient));
+  }
+  return null;
 }

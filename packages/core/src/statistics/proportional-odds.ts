@@ -1,5 +1,5 @@
 import { findCollinearity } from './collinearity';
-import { getStandardError, maximizeLikelihood } from './newton-raphson';
+import { maximizeLikelihood } from './newton-raphson';
 import { evaluateOrdinalLikelihood, type OrdinalData } from './proportional-odds-likelihood';
 
 /** A coefficient beyond this size is diverging: its predictor separates the responses. */
@@ -81,7 +81,7 @@ export function fitProportionalOdds(sample: OrdinalSample, predictors: number[])
       const index = getParameterIndex(predictor);
       const estimate = maximum.parameters[index];
       if (Math.abs(estimate) > MAX_LOG_ODDS_RATIO) return null;
-      return { estimate, standardError: getStandardError(maximum, index) };
+      return { estimate, standardError: maximum.getStandardError(index) };
     },
   };
 }
