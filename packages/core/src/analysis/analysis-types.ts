@@ -14,6 +14,11 @@ export interface AnalysisInput {
   nowMs: number;
   /** The earliest timed record of the whole diary, which starts the run-in. Defaults to the earliest in `records`. */
   firstTimestamp?: Timestamp | null;
+  /**
+   * Leaves `Analysis.medications` empty and changes nothing else. Those pairs need one regression each, which is
+   * three quarters of the time on a large diary, so a view that shows triggers only should set this.
+   */
+  skipsMedicationPairs?: boolean;
 }
 
 export type AnalysisStage = 'preparation' | 'table' | 'evidence' | 'medications';

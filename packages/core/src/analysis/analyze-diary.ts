@@ -45,9 +45,9 @@ export function* analyzeDiaryInSteps(input: AnalysisInput): Generator<AnalysisPr
   }
 
   const triggers = yield* mapYields(checkEvidence(design, table), (fraction) => getProgress('evidence', fraction));
-  const medications = yield* mapYields(createMedicationPairs(design), (fraction) =>
-    getProgress('medications', fraction),
-  );
+  const medications = input.skipsMedicationPairs
+    ? []
+    : yield* mapYields(createMedicationPairs(design), (fraction) => getProgress('medications', fraction));
   const beforeAfter = listBeforeAfterSummaries(design);
   yield getProgress('medications', 1);
 
