@@ -9,11 +9,12 @@ export interface CrossReactionGroup {
   allergens: Allergen[];
 }
 
-/** Returns the catalogue's cross-reactions of `allergen`, grouped by reason. A custom allergen has none. */
+/** Returns the cross-reactions of `allergen`, grouped by reason and in the data's order. A custom allergen has none. */
 export function getCrossReactions(allergen: Allergen, language: Language): CrossReactionGroup[] {
   const reasonIds = getCrossReactionReasonIds(allergen.id);
+  const partners = [...reasonIds.keys()].flatMap((partnerId) => ALLERGENS.find(({ id }) => id === partnerId) ?? []);
   return [...new Set(reasonIds.values())].map((reasonId) => ({
     reason: TRANSLATIONS[language].crossReactionReasons[reasonId],
-    allergens: ALLERGENS.filter((partner) => reasonIds.get(partner.id) === reasonId),
+    allergens: partners.filter(({ id }) => reasonIds.get(id) === reasonId),
   }));
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useTextContext } from '../../hooks/use-text-context';
-import { AppText } from '../AppText';
+import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { CardHeader } from './CardHeader';
 import { CompactProfileCard } from './CompactProfileCard';
@@ -41,13 +41,18 @@ export function AllergenProfile({ allergen, onSelectAllergen, isCompact }: Aller
       {symptomNames.length > 0 && (
         <Card>
           <CardHeader title={t('allergens.profile.symptoms')} />
-          <AppText variant="detail" color="onSurfaceVariant">
-            {symptomNames.join(' · ')}
-          </AppText>
+          <View style={styles.symptoms}>
+            {symptomNames.map((name, index) => (
+              <Badge key={index} label={name} />
+            ))}
+          </View>
         </Card>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.md },
+  symptoms: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -46,7 +46,7 @@ export function SeasonCard({ allergen, currentMonth }: { allergen: Allergen; cur
 const useStyles = createThemedStyles(({ colors, ratingColors }) => ({
   strip: { flexDirection: 'row', marginHorizontal: -2 },
   ring: { flex: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: RADIUS.chip },
-  currentRing: { borderColor: ratingColors.medium.track },
+  currentRing: { marginVertical: -2, padding: 2, borderColor: ratingColors.medium.track },
   month: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,7 +19,7 @@ export function AllergenListHeader({ rowCount, isMineOnly, onToggleMineOnly }: A
       <ListCard>
         <SwitchRow title={t('allergens.list.mine')} isOn={isMineOnly} onToggle={onToggleMineOnly} />
       </ListCard>
-      {rowCount > 0 && <Section title={t('allergens.list.count', { count: rowCount })} />}
+      <Section title={t('allergens.list.count', { count: rowCount })} />
     </View>
   );
 }

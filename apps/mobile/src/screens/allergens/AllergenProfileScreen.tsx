@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AllergenProfile } from '../../components/allergen/AllergenProfile';
 import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
 import { goBack } from '../../components/go-back';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
@@ -11,7 +11,9 @@ import { useTextContext } from '../../hooks/use-text-context';
 import { deleteCustomAllergen } from '../../services/allergen-service';
 import { showToast } from '../../store/toast-store';
 import { NotFoundScreen } from '../app/NotFoundScreen';
+import { getFormHref } from '../forms/form-href';
 import { AddAllergenFlow } from './AddAllergenFlow';
+import { CustomAllergenActions } from './CustomAllergenActions';
 import { DeleteAllergenDialog } from './DeleteAllergenDialog';
 import { MyAllergenButton } from './MyAllergenButton';
 import { getProfileHref } from './profile-href';
@@ -36,16 +38,11 @@ export function AllergenProfileScreen(): ReactElement {
 
   const header = (
     <ScreenHeader navigation="back">
-      {allergen.isCustom && (
-        <>
-          <IconButton icon="trash-outline" label={t('allergens.delete.action')} onPress={() => setOverlay('delete')} />
-          <IconButton
-            icon="create-outline"
-            label={t('allergens.form.editTitle')}
-            onPress={() => router.push({ pathname: '/custom-allergen', params: { id } })}
-          />
-        </>
-      )}
+      <Chip
+        icon="add"
+        label={t('allergens.profile.logExposure')}
+        onPress={() => router.push(getFormHref('exposures', { allergenId: id }))}
+      />
     </ScreenHeader>
   );
 
@@ -53,6 +50,7 @@ export function AllergenProfileScreen(): ReactElement {
     <Screen header={header} footer={<MyAllergenButton allergenId={id} onAdd={() => setOverlay('add')} />}>
       <ProfileTitle allergen={allergen} />
       <AllergenProfile allergen={allergen} onSelectAllergen={(partner) => router.push(getProfileHref(partner.id))} />
+      {allergen.isCustom && <CustomAllergenActions allergenId={id} onDelete={() => setOverlay('delete')} />}
       <AppText variant="detail" color="onSurfaceVariant">
         {t('allergens.profile.notice')}
       </AppText>

@@ -62,11 +62,14 @@ export function AllergensScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <AllergenListHeader
-            rowCount={allergens.length}
-            isMineOnly={filter.isMineOnly}
-            onToggleMineOnly={(isMineOnly) => updateFilter({ isMineOnly })}
-          />
+          // Without the header, the offer of a custom allergen fits above the keyboard.
+          emptyCause === 'query' ? null : (
+            <AllergenListHeader
+              rowCount={allergens.length}
+              isMineOnly={filter.isMineOnly}
+              onToggleMineOnly={(isMineOnly) => updateFilter({ isMineOnly })}
+            />
+          )
         }
         ListEmptyComponent={
           <NoAllergens

@@ -41,6 +41,7 @@ export function CustomAllergenForm({ onSaved, ...options }: CustomAllergenFormPr
     <Screen header={<ScreenHeader navigation="close" title={title} />} footer={footer}>
       <TextField
         label={t('allergens.form.name')}
+        placeholder={t('allergens.form.namePlaceholder')}
         value={draft.name}
         error={errors.name && t(`allergens.form.errors.${errors.name}`, { maxLength: LIMITS.customNameLength })}
         enterKeyHint="done"

@@ -8,6 +8,7 @@ import {
 } from '@catkin/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { useReferenceData } from '../../hooks/use-reference-data';
@@ -47,27 +48,35 @@ export function SymptomSuggestionsDialog({
   const { t, formatter } = useTextContext();
   const { symptomFields } = useReferenceData();
   const [checkedNames, setCheckedNames] = useState<string[]>([]);
+  const suggestions = listSuggestions(allergen, symptomFields, formatter.language);
+  const options = suggestions.filter(({ fieldState }) => fieldState !== 'active');
+  const activeNames = suggestions.filter(({ fieldState }) => fieldState === 'active').map(({ name }) => name);
+
   return (
     <ConfirmDialog
-      title={t('allergens.suggestions.title')}
-      message={t('allergens.suggestions.message')}
+      title={t(options.length > 0 ? 'allergens.suggestions.title' : 'allergens.suggestions.allActiveTitle')}
+      message={options.length > 0 ? t('allergens.suggestions.message') : undefined}
       confirmLabel={t('allergens.mine.add')}
       onConfirm={() => onConfirm(checkedNames)}
       onCancel={onCancel}
     >
       <View>
-        {listSuggestions(allergen, symptomFields, formatter.language).map(({ name, fieldState }, index) => (
+        {options.map(({ name, fieldState }, index) => (
           <ChoiceRow
             key={index}
             role="checkbox"
             title={name}
-            detail={fieldState && t(`allergens.suggestions.${fieldState}`)}
-            disabled={fieldState === 'active'}
-            isChecked={fieldState === 'active' || checkedNames.includes(name)}
+            detail={fieldState && t('allergens.suggestions.archived')}
+            isChecked={checkedNames.includes(name)}
             onPress={() => setCheckedNames((names) => toggleItem(names, name))}
           />
         ))}
       </View>
+      {activeNames.length > 0 && (
+        <AppText variant="detail" color="onSurfaceVariant">
+          {t('allergens.suggestions.active', { names: activeNames.join(', ') })}
+        </AppText>
+      )}
     </ConfirmDialog>
   );
 }
