@@ -1,0 +1,90 @@
+import {
+  getTriggerFinding,
+  MIN_GROUP_SIZE,
+  SIGNIFICANCE_LEVEL,
+  type MedicationFinding,
+  type TimeWindow,
+  type TriggerFinding,
+  type TriggerPair,
+} from '@catkin/core';
+import type { TextContext } from './record-text';
+import { formatHours } from './statistics-text';
+import { AS_TEMPLATE, createName, createNameList, fillTemplate, type TextSegment } from './text-segments';
+
+/** Below this, "about N tests" says less than a general warning. */
+const MIN_CHANCE_COUNT = 2;
+
+/** "Itching was notably higher after exposure to Cat (strong link)" */
+export function getTriggerSentence(
+  { t, catalog }: TextContext,
+  { section, strength, allergenIds }: TriggerFinding,
+  symptomName: string,
+): TextSegment[] {
+  return fillTemplate(t(`analysis.sentences.${section === 'lower' ? 'lower' : 'higher'}.${strength}`, AS_TEMPLATE), {
+    symptom: createName(symptomName),
+    allergen: createNameList(allergenIds.map(catalog.getAllergenName), t('analysis.or')),
+  });
+}
+
+/** Returns the caveat that must accompany the sentence of `finding`, or null when it has none. */
+export function getTriggerCaveat({ t, catalog }: TextContext, finding: TriggerFinding): string | null {
+  const { section, reason, allergenIds } = finding;
+  if (section === 'lower') return t('analysis.reasons.lower');
+  if (reason?.type === 'chance') return t('analysis.reasons.chance');
+  if (reason) return t('analysis.reasons.confounded', { allergen: catalog.getAllergenName(reason.allergenId) });
+  return allergenIds.length > 1 ? t('analysis.reasons.inseparable') : null;
+}
+
+/** "Clearest 6–24 hours later". A window that opens in the first hour is no delay: "Clearest within 6 hours". */
+export function formatDelay(context: TextContext, { startHours, endHours }: TimeWindow): string {
+  if (startHours < 1) return context.t('analysis.delay.within', { count: Math.ceil(endHours) });
+  const [start, end] = [startHours, endHours].map((hours) => formatHours(context, hours));
+  return context.t('analysis.delay.later', { start, end });
+}
+
+/** A pair with lower ratings has the evidence level `none`, but "No clear link" would contradict its sentence. */
+export function getEvidenceLabel({ t }: TextContext, pair: TriggerPair): string {
+  const isLower = getTriggerFinding(pair)?.section === 'lower';
+  return isLower ? t('analysis.sections.lower') : t(`analysis.evidence.${pair.evidence}`);
+}
+
+function getMedicationTemplate({ t }: TextContext, { outcome, strength }: MedicationFinding): string {
+  if (strength === null) return t('analysis.sentences.medicationUnclear', AS_TEMPLATE);
+  if (outcome === 'higher') return t('analysis.sentences.medicationHigher', AS_TEMPLATE);
+  return t(`analysis.sentences.medicationHelps.${strength}`, AS_TEMPLATE);
+}
+
+/** "Itching was notably lower with Cetirizine after exposure to Cat (strong link)" */
+export function getMedicationSentence(
+  context: TextContext,
+  finding: MedicationFinding,
+  symptomName: string,
+): TextSegment[] {
+  return fillTemplate(getMedicationTemplate(context, finding), {
+    symptom: createName(symptomName),
+    medication: createName(context.catalog.getMedicationName(finding.pair.medicationId)),
+    allergen: createName(context.catalog.getAllergenName(finding.pair.allergenId)),
+  });
+}
+
+/** Returns the caveat that must accompany the sentence of `finding`, or null when it has none. */
+export function getMedicationCaveat({ t }: TextContext, { outcome }: MedicationFinding): string | null {
+  return outcome === 'higher' ? t('analysis.medication.higherNote') : null;
+}
+
+/** "Need at least 5 rated entries in each group" */
+export function getMinimumMessage({ t }: TextContext): string {
+  return t('analysis.gaps.minimum', { minimum: MIN_GROUP_SIZE });
+}
+
+/** "3 of 5" */
+export function formatGroupProgress({ t }: TextContext, entryCount: number): string {
+  return t('analysis.gaps.progress', { entryCount, minimum: MIN_GROUP_SIZE });
+}
+
+export function getMultipleTestingNote({ t }: TextContext, testedPairCount: number): string {
+  const chanceCount = Math.round(testedPairCount * SIGNIFICANCE_LEVEL);
+  const warning =
+    chanceCount < MIN_CHANCE_COUNT ? t('analysis.table.chanceFew') : t('analysis.table.chance', { chanceCount });
+  return `${t('analysis.table.tested', { count: testedPairCount })} ${warning}`;
+}
