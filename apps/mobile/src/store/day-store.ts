@@ -7,3 +7,7 @@ export const useDayStore = createUiStore<{ pastDate?: LocalDate }>({});
 export function selectDate(date: LocalDate, today: LocalDate): void {
   useDayStore.setState({ pastDate: date < today ? date : undefined });
 }
+
+export function selectToday(): void {
+  useDayStore.setState({ pastDate: undefined });
+}

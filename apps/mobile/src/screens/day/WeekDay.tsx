@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { RADIUS } from '../../constants/layout';
+import { useTextContext } from '../../hooks/use-text-context';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { DayCell, type DayCellProps } from './DayCell';
+import { DayMark } from './DayMark';
+
+export function WeekDay(props: DayCellProps): ReactElement {
+  const { date, today, summary, isSelected } = props;
+  const styles = useStyles();
+  const { formatter } = useTextContext();
+  const color = isSelected ? 'onPrimary' : 'onSurface';
+  return (
+    <DayCell {...props}>
+      <View style={[styles.day, date === today && styles.today, isSelected && styles.selected]}>
+        <AppText variant="caption" color={color} numberOfLines={1} isCompact>
+          {formatter.formatDate(date, 'weekdayShort')}
+        </AppText>
+        <AppText variant="heading" color={color} isCompact>
+          {formatter.formatDate(date, 'day')}
+        </AppText>
+        <DayMark summary={summary} dotColor={isSelected ? 'onPrimary' : 'primary'} />
+      </View>
+    </DayCell>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  today: { borderColor: colors.primary },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

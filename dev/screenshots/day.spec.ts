@@ -1,0 +1,60 @@
+import { defineScreenshots } from './capture';
+
+const pressRowMenu = (page, t) =>
+  page
+    .getByRole('button', { name: t('day.menu.open').split('{{')[0] })
+    .first()
+    .click();
+
+defineScreenshots('day', '/?scenario=demo', async ({ page, t, press, capture }) => {
+  await page.getByRole('button', { name: t('day.logAgain.noSymptoms') }).waitFor();
+  await capture('filled');
+  await press(t('day.add.button'));
+  await capture('add-sheet');
+  await press(t('common.actions.close'));
+  await press(t('day.calendar.title'));
+  await capture('calendar');
+  await press(t('common.calendar.chooseMonth', { month: '' }));
+  await capture('calendar-months');
+  await press(t('common.actions.close'));
+  await press(t('day.logAgain.noSymptoms'));
+  await capture('logged');
+  await press(t('common.actions.undo'));
+  await press(t('day.previousDay'));
+  await press(t('day.previousDay'));
+  await capture('past');
+  await pressRowMenu(page, t);
+  await capture('row-menu');
+  await press(t('common.actions.delete'));
+  await capture('deleted');
+});
+
+defineScreenshots('day-long-names', '/?scenario=long-names', async ({ page, t, press, capture }) => {
+  await page.getByRole('button', { name: t('day.logAgain.noSymptoms') }).waitFor();
+  await capture('top');
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 5000);
+  await capture('bottom');
+  await page
+    .getByRole('button', { name: t('day.logAgain.chip', { name: '' }) })
+    .nth(1)
+    .click();
+  await capture('logged');
+  await press(t('day.previousDay'));
+  await capture('yesterday');
+});
+
+defineScreenshots('day-empty', '/?scenario=empty', ({ capture }) => capture('today'));
+
+defineScreenshots('day-read', '/?scenario=demo&fault=read', async ({ t, press, capture }) => {
+  await capture('error');
+  await press(t('day.calendar.title'));
+  await capture('calendar-error');
+});
+
+defineScreenshots('day-pending', '/?scenario=demo&fault=loading', ({ capture }) => capture('loading'));
+
+defineScreenshots('day-write', '/?scenario=demo&fault=write', async ({ t, press, capture }) => {
+  await press(t('day.logAgain.noSymptoms'));
+  await capture('error');
+});
