@@ -14,6 +14,8 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Metro's entry for this package. The worklets of its CommonJS build capture all of react-native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],

@@ -35,7 +35,11 @@ export function ToastHost(): ReactElement | null {
       offset={{ opened: insets.bottom }}
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+      <View
+        onLayout={({ nativeEvent }) => useToastStore.setState({ toastHeight: nativeEvent.layout.height })}
+        role={isError ? 'alert' : 'status'}
+        style={[styles.toast, isError && styles.error]}
+      >
         {isError && <Icon name="alert-circle" color="onError" />}
         <AppText color={isError ? 'onError' : 'onInverseSurface'} style={styles.message}>
           {message}
@@ -48,7 +52,7 @@ export function ToastHost(): ReactElement | null {
               action.onPress();
             }}
           >
-            <AppText variant="rowTitle" color="inversePrimary" isCompact>
+            <AppText variant="rowTitle" color={isError ? 'onError' : 'inversePrimary'} isCompact>
               {action.label}
             </AppText>
           </Touchable>

@@ -6,7 +6,8 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = createUiStore<{ toast?: Toast }>({});
+/** `toastHeight` is the measured height of the latest toast, for controls that move out of its way. */
+export const useToastStore = createUiStore<{ toast?: Toast; toastHeight: number }>({ toastHeight: 0 });
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });

@@ -32,6 +32,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        // The library pads the content for over-drag by this factor, which would push the footer off screen.
+        overDragResistanceFactor={0}
         onClose={onClose}
         animationConfigs={animationConfigs}
         maxDynamicContentSize={windowHeight - insets.top - SPACING.xl}
