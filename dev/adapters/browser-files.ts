@@ -19,5 +19,6 @@ export const browserFiles: Files = {
       };
       input.click();
     }),
+  deleteSharedBefore: async () => {},
   clearCache: async () => {},
 };

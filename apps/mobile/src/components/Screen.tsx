@@ -41,6 +41,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
+          tabIndex={0}
           bottomOffset={heightAboveKeyboard + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

@@ -38,5 +38,8 @@ export function useDiaryWrite(): RunWrite {
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   const isReferenceData = ({ queryKey }: Query): boolean => queryKey[0] === REFERENCE_DATA_KEY;
   await queryClient.invalidateQueries({ predicate: isReferenceData });
-  void queryClient.invalidateQueries({ predicate: (query) => !isReferenceData(query) });
+  const otherQueries = { predicate: (query: Query) => !isReferenceData(query) };
+  // Invalidation alone would let a first load that began before the write finish as fresh.
+  await queryClient.cancelQueries(otherQueries);
+  void queryClient.invalidateQueries(otherQueries);
 }

@@ -27,12 +27,14 @@ function createSecureStore() {
 export function createFakeDevice() {
   return {
     appLifecycle: createAppLifecycle(),
+    appearance: { setColorScheme: jest.fn() },
     biometrics: { getEnrolledType: jest.fn(async () => undefined), authenticate: jest.fn(async () => false) },
     clock: systemClock,
     crypto: { createUuid: randomUUID, hashSha256: async (text) => createHash('sha256').update(text).digest('hex') },
     files: {
       share: jest.fn(async () => {}),
       pick: jest.fn(async () => undefined),
+      deleteSharedBefore: jest.fn(async () => {}),
       clearCache: jest.fn(async () => {}),
     },
     haptics: { playStep: jest.fn(), playError: jest.fn() },

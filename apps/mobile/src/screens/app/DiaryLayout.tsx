@@ -1,7 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ExportBackupDialogs } from '../backup/ExportBackupDialogs';
 import { useStackOptions } from './use-stack-options';
 
 export function DiaryLayout(): ReactElement {
-  return <Stack screenOptions={useStackOptions()} />;
+  const screenOptions = useStackOptions();
+  return (
+    <>
+      <Stack screenOptions={screenOptions} />
+      <ExportBackupDialogs />
+    </>
+  );
 }
