@@ -57,7 +57,10 @@ defineScreenshots('allergen-form', '/custom-allergen?scenario=empty', async ({ p
   await capture('empty');
   await page.getByLabel(t('allergens.profile.peakH')).fill('99');
   await press(t('common.actions.save'));
-  await capture('errors');
+  await capture('name-error');
+  await page.getByRole('textbox').first().fill('Quince');
+  await press(t('common.actions.save'));
+  await capture('hours-error');
   await page.getByRole('checkbox').last().click();
   await capture('season');
   await press(t('common.actions.close'));

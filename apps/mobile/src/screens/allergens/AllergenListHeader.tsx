@@ -19,9 +19,9 @@ export function AllergenListHeader({ rowCount, isMineOnly, onToggleMineOnly }: A
       <ListCard>
         <SwitchRow title={t('allergens.list.mine')} isOn={isMineOnly} onToggle={onToggleMineOnly} />
       </ListCard>
-      <Section title={t('allergens.list.count', { count: rowCount })} />
+      {rowCount > 0 && <Section title={t('allergens.list.count', { count: rowCount })} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.lg, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ header: { gap: SPACING.lg, paddingBottom: SPACING.md } });

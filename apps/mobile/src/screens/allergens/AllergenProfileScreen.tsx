@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useTextContext } from '../../hooks/use-text-context';
 import { deleteCustomAllergen } from '../../services/allergen-service';
-import { showToast } from '../../store/toast-store';
+import { hideToast, showToast } from '../../store/toast-store';
 import { NotFoundScreen } from '../app/NotFoundScreen';
 import { getFormHref } from '../forms/form-href';
 import { AddAllergenFlow } from './AddAllergenFlow';
@@ -26,6 +26,12 @@ export function AllergenProfileScreen(): ReactElement {
   const [overlay, setOverlay] = useState<'add' | 'delete' | undefined>(add ? 'add' : undefined);
   const allergen = catalog.findAllergen(id);
   const closeOverlay = (): void => setOverlay(undefined);
+
+  function openOverlay(name: 'add' | 'delete'): void {
+    // On a small screen, a toast would cover the dialog's buttons.
+    hideToast();
+    setOverlay(name);
+  }
 
   async function deleteAllergen(): Promise<void> {
     if (!(await runWrite((dependencies) => deleteCustomAllergen(dependencies, id)))) return;
@@ -47,10 +53,10 @@ export function AllergenProfileScreen(): ReactElement {
   );
 
   return (
-    <Screen header={header} footer={<MyAllergenButton allergenId={id} onAdd={() => setOverlay('add')} />}>
+    <Screen header={header} footer={<MyAllergenButton allergenId={id} onAdd={() => openOverlay('add')} />}>
       <ProfileTitle allergen={allergen} />
       <AllergenProfile allergen={allergen} onSelectAllergen={(partner) => router.push(getProfileHref(partner.id))} />
-      {allergen.isCustom && <CustomAllergenActions allergenId={id} onDelete={() => setOverlay('delete')} />}
+      {allergen.isCustom && <CustomAllergenActions allergenId={id} onDelete={() => openOverlay('delete')} />}
       <AppText variant="detail" color="onSurfaceVariant">
         {t('allergens.profile.notice')}
       </AppText>

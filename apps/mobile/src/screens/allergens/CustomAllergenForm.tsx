@@ -1,12 +1,12 @@
 import { LIMITS } from '@catkin/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { CardHeader } from '../../components/allergen/CardHeader';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { FieldError } from '../../components/FieldError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
@@ -14,7 +14,7 @@ import { TextField } from '../../components/TextField';
 import { CategoryPicker } from './CategoryPicker';
 import { HoursFields } from './HoursFields';
 import { MonthPicker } from './MonthPicker';
-import { useCustomAllergenForm, type CustomAllergenFormOptions } from './use-custom-allergen-form';
+import { useCustomAllergenForm, type CustomAllergenFormOptions, type FormSection } from './use-custom-allergen-form';
 
 interface CustomAllergenFormProps extends CustomAllergenFormOptions {
   onSaved: () => void;
@@ -23,22 +23,23 @@ interface CustomAllergenFormProps extends CustomAllergenFormOptions {
 export function CustomAllergenForm({ onSaved, ...options }: CustomAllergenFormProps): ReactElement {
   const { t } = useTranslation();
   const { draft, errors, hasChanges, isSaved, updateDraft, save } = useCustomAllergenForm(options);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [hoursOffsetY, setHoursOffsetY] = useState(0);
   const handleSaved = useEffectEvent(onSaved);
 
   useEffect(() => {
     if (isSaved) handleSaved();
   }, [isSaved]);
 
+  function scrollToSection(section: FormSection): void {
+    scrollViewRef.current?.scrollTo({ y: section === 'hours' ? hoursOffsetY : 0 });
+  }
+
   const title = t(options.original ? 'allergens.form.editTitle' : 'allergens.form.createTitle');
-  const footer = (
-    <>
-      {Object.values(errors).some(Boolean) && <FieldError message={t('allergens.form.notSaved')} />}
-      <Button label={t('common.actions.save')} onPress={save} />
-    </>
-  );
+  const footer = <Button label={t('common.actions.save')} onPress={() => save(scrollToSection)} />;
 
   return (
-    <Screen header={<ScreenHeader navigation="close" title={title} />} footer={footer}>
+    <Screen scrollViewRef={scrollViewRef} header={<ScreenHeader navigation="close" title={title} />} footer={footer}>
       <TextField
         label={t('allergens.form.name')}
         placeholder={t('allergens.form.namePlaceholder')}
@@ -50,7 +51,7 @@ export function CustomAllergenForm({ onSaved, ...options }: CustomAllergenFormPr
       <Section title={t('allergens.form.category')}>
         <CategoryPicker selectedCategory={draft.category} onSelect={(category) => updateDraft({ category })} />
       </Section>
-      <Card>
+      <Card onLayout={({ nativeEvent }) => setHoursOffsetY(nativeEvent.layout.y)}>
         <CardHeader title={t('allergens.form.hours')} />
         <AppText variant="detail" color="onSurfaceVariant">
           {t('allergens.form.hoursHint')}

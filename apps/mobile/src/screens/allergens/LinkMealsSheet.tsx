@@ -9,7 +9,7 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useTextContext } from '../../hooks/use-text-context';
 import { linkMeals, unlinkMeals } from '../../services/allergen-service';
-import { showToast } from '../../store/toast-store';
+import { useUndoToast } from '../../hooks/use-undo-toast';
 import { toggleItem } from './toggle-item';
 
 /** A sheet is not virtualised, and years of meals can hold hundreds of matching products. */
@@ -25,6 +25,7 @@ interface LinkMealsSheetProps {
 export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsSheetProps): ReactElement {
   const { t, catalog, formatter } = useTextContext();
   const runWrite = useDiaryWrite();
+  const showUndoToast = useUndoToast();
   const [checkedGroups, setCheckedGroups] = useState(mealGroups);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const checkedFoods = checkedGroups.flat();
@@ -32,13 +33,9 @@ export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsShe
   async function linkCheckedFoods(): Promise<void> {
     if (!(await runWrite((dependencies) => linkMeals(dependencies, allergenId, checkedFoods)))) return;
     const foodIds = new Set(checkedFoods.map(({ id }) => id));
-    showToast({
-      message: t('allergens.meals.linked', { count: foodIds.size }),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => runWrite((dependencies) => unlinkMeals(dependencies, allergenId, foodIds)),
-      },
-    });
+    showUndoToast(t('allergens.meals.linked', { count: foodIds.size }), (dependencies) =>
+      unlinkMeals(dependencies, allergenId, foodIds),
+    );
     onClose();
   }
 

@@ -5,22 +5,17 @@ import { Button } from '../../components/Button';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useReferenceData } from '../../hooks/use-reference-data';
 import { removeUserAllergen, restoreUserAllergen } from '../../services/allergen-service';
-import { showToast } from '../../store/toast-store';
+import { useUndoToast } from '../../hooks/use-undo-toast';
 
 export function MyAllergenButton({ allergenId, onAdd }: { allergenId: string; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const runWrite = useDiaryWrite();
+  const showUndoToast = useUndoToast();
   const userAllergen = useReferenceData().userAllergens.find((record) => record.allergenId === allergenId);
 
   async function removeAllergen(record: UserAllergen): Promise<void> {
     if (!(await runWrite((dependencies) => removeUserAllergen(dependencies, allergenId)))) return;
-    showToast({
-      message: t('allergens.mine.removed'),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => runWrite((dependencies) => restoreUserAllergen(dependencies, record)),
-      },
-    });
+    showUndoToast(t('allergens.mine.removed'), (dependencies) => restoreUserAllergen(dependencies, record));
   }
 
   if (!userAllergen) return <Button icon="add" label={t('allergens.mine.add')} onPress={onAdd} />;

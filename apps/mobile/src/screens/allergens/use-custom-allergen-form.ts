@@ -15,6 +15,8 @@ import { useTextContext } from '../../hooks/use-text-context';
 import type { Formatter } from '../../i18n/formatter';
 import { saveCustomAllergen } from '../../services/allergen-service';
 
+export type FormSection = 'name' | 'hours';
+
 interface Draft {
   name: string;
   category: AllergenCategory;
@@ -36,7 +38,8 @@ interface CustomAllergenForm {
   hasChanges: boolean;
   isSaved: boolean;
   updateDraft: (changes: Partial<Draft>) => void;
-  save: () => Promise<void>;
+  /** Calls `onInvalid` with the first section that has an error, instead of saving. */
+  save: (onInvalid: (section: FormSection) => void) => Promise<void>;
 }
 
 function formatHours({ formatNumber }: Formatter, { onsetH, peakH, durationH }: ReactionHours): Draft['hourTexts'] {
@@ -76,10 +79,11 @@ export function useCustomAllergenForm({
   const parsedHours = parseReactionHours(draft.hourTexts);
   const hoursErrors = 'errors' in parsedHours ? parsedHours.errors : {};
 
-  async function save(): Promise<void> {
+  async function save(onInvalid: (section: FormSection) => void): Promise<void> {
     if (status === 'saved') return;
     setStatus('submitted');
-    if (validateName() || 'errors' in parsedHours) return;
+    if (validateName()) return onInvalid('name');
+    if ('errors' in parsedHours) return onInvalid('hours');
     const { name, category, seasonMonths } = draft;
     const values = { id: allergenId, customName: name.trim(), category, seasonMonths, ...parsedHours.hours };
     if (await runWrite((dependencies) => saveCustomAllergen(dependencies, values))) setStatus('saved');
