@@ -12,6 +12,7 @@ interface ChipProps extends TouchableProps {
   trailingIcon?: IconName;
   /** Tints the chip. With the role `checkbox` or `radio`, it is also the checked state. */
   isSelected?: boolean;
+  numberOfLines?: number;
 }
 
 /** The touch target extends past the drawn chip, so wrapped rows need no vertical gap. */
@@ -19,7 +20,7 @@ export function Chip({
   label,
   icon,
   trailingIcon,
-  isSelected = false,
+  isSelected = false, numberOfLines,
   style,
   ...touchableProps
 }: ChipProps): ReactElement {
@@ -30,7 +31,7 @@ export function Chip({
     <Touchable aria-checked={isCheckable ? isSelected : undefined} {...touchableProps} style={[styles.target, style]}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="detail" weight="semibold" color={color}>
+        <AppText variant="detail" weight="semibold" color={color} numberOfLines={numberOfLines}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -37,7 +37,7 @@ export function MonthChooser({ monthStart, onSelect }: MonthChooserProps): React
   const createMonthChoice = (index: number): Choice => {
     const { startDate } = getMonthRange(`${year}-01-01`, index);
     return {
-      text: formatter.formatDate(startDate, 'monthShort'),
+      text: formatter.formatDate(startDate, 'month'),
       label: formatter.formatDate(startDate, 'monthYear'),
       isCurrent: startDate === monthStart,
       isFuture: startDate > today,
