@@ -165,6 +165,10 @@ describe('a timestamp', () => {
     expect(parseEntry({ timestamp }).error.code).toBe('invalidTimestamp');
   });
 
+  it.each(['2027-05-03 00:30:00+02:00', '2027-05-03T00:30:00+0200'])('is normalized from %s', (timestamp) => {
+    expect(parseEntry({ timestamp }).backup.entries[0].timestamp).toBe(TIMESTAMP);
+  });
+
   it.each([
     ['Europe/Berlin', '2027-05-02T22:30:00Z', '2027-05-03T00:30:00+02:00'],
     ['Europe/Berlin', '2027-01-02T22:30:00.000Z', '2027-01-02T23:30:00+01:00'],
