@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/layout';
 import { useTextContext } from '../../hooks/use-text-context';
 import { getRecordDetail, getRecordTitle } from '../../i18n/record-text';
 import { AppText } from '../AppText';
-import { RECORD_ICONS } from '../icon-names';
 import { IconTile } from '../IconTile';
 import { Touchable } from '../Touchable';
+import { getItemIcon } from './item-icon';
 import { RatingBadges } from './RatingBadges';
 
 interface TimelineRowProps {
@@ -26,7 +26,7 @@ export function TimelineRow({ item, hint, onPress, maxDetailLines, action }: Tim
   return (
     <View>
       <Touchable accessibilityHint={hint} onPress={onPress} style={styles.row}>
-        <IconTile icon={RECORD_ICONS[item.type]} />
+        <IconTile icon={getItemIcon(textContext.catalog, item)} />
         <View style={styles.text}>
           <View style={[styles.titleLine, action ? styles.besideAction : undefined]}>
             <AppText variant="rowTitle">{getRecordTitle(textContext, item)}</AppText>

@@ -10,14 +10,19 @@ import type { DaySummary } from '../../services/day-service';
 interface DayMarkProps {
   summary?: DaySummary;
   dotColor?: ColorName;
+  /** Draws a dash, instead of a blank, when there is no `summary`. */
+  hasEmptyDash?: boolean;
 }
 
-/** A day's highest rating, or a dot for a day with only other records. It keeps its size without a `summary`. */
-export function DayMark({ summary, dotColor = 'primary' }: DayMarkProps): ReactElement {
+/** A day's highest rating, or a dot for a day with only other records. */
+export function DayMark({ summary, dotColor = 'primary', hasEmptyDash }: DayMarkProps): ReactElement {
   const { colors, ratingColors } = useTheme();
   if (summary?.highestRating === undefined) {
     return (
-      <View style={styles.mark}>{summary && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}</View>
+      <View style={styles.mark}>
+        {summary && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+        {!summary && hasEmptyDash && <View style={[styles.dash, { backgroundColor: colors.primaryOutline }]} />}
+      </View>
     );
   }
   const { container, text } = ratingColors[getRatingBand(summary.highestRating)];
@@ -38,5 +43,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
+  dash: { width: SPACING.md, height: 2, borderRadius: RADIUS.full },
   dot: { width: 6, height: 6, borderRadius: RADIUS.full },
 });

@@ -1,61 +1,48 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryResult } from '../../components/QueryResult';
+import { ReadError } from '../../components/ReadError';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { SPACING } from '../../constants/layout';
-import { useDiaryQuery } from '../../hooks/use-diary-query';
-import { loadTimeline } from '../../services/day-service';
-import { loadSuggestions } from '../../services/log-again-service';
+import { BackupReminder } from '../backup/BackupReminder';
 import { DayHeader } from './DayHeader';
 import { DayTimeline } from './DayTimeline';
 import { FloatingActions } from './FloatingActions';
 import { LogAgainChips } from './LogAgainChips';
 import { TimelineHeading } from './TimelineHeading';
+import { useDayData } from './use-day-data';
 import { useSelectedDay } from './use-selected-day';
 import { WeekStrip } from './WeekStrip';
-
-/** A local read takes a few frames; a skeleton in between two days would flash. */
-const QUERY_OPTIONS = { placeholderData: keepPreviousData };
 
 export function DayScreen(): ReactElement {
   const { t } = useTranslation();
   const day = useSelectedDay();
-  const { date, today } = day;
-  const isToday = date === today;
-  const timeline = useDiaryQuery(['timeline', date], (dependencies) => loadTimeline(dependencies, date), QUERY_OPTIONS);
-  const suggestions = useDiaryQuery(
-    ['logAgainSuggestions', today],
-    (dependencies) => loadSuggestions(dependencies, today),
-    QUERY_OPTIONS,
-  );
-  const items = timeline.isSuccess ? timeline.data : [];
+  const { items, week, summaries, suggestions, isPending, isError, retry } = useDayData(day);
+  const isToday = day.date === day.today;
 
+  // The reminders follow the chips, so that one that appears after a tap does not move them.
   const header = (
     <View style={styles.header}>
-      <WeekStrip {...day} />
-      {!timeline.isError && <LogAgainChips suggestions={suggestions.data ?? []} isToday={isToday} />}
+      <WeekStrip {...day} week={week} summaries={summaries} />
+      {!isError && <LogAgainChips suggestions={suggestions} isToday={isToday} />}
+      {isToday && !isError && <BackupReminder />}
       <TimelineHeading itemCount={items.length} />
     </View>
   );
-  const placeholder = (
-    <QueryResult query={timeline}>
-      {() => (
-        <EmptyState
-          icon="book-outline"
-          title={t('day.empty.title')}
-          message={t(isToday ? 'day.empty.today' : 'day.empty.past')}
-        />
-      )}
-    </QueryResult>
-  );
+
+  const renderPlaceholder = (): ReactElement => {
+    if (isError) return <ReadError onRetry={retry} />;
+    if (isPending) return <Skeleton />;
+    const message = t(isToday ? 'day.empty.today' : 'day.empty.past');
+    return <EmptyState icon="book-outline" title={t('day.empty.title')} message={message} />;
+  };
 
   return (
     <Screen isInTabs isScrollable={false} header={<DayHeader {...day} />}>
-      <DayTimeline date={date} items={items} header={header} placeholder={placeholder} />
-      {!timeline.isError && <FloatingActions {...day} />}
+      <DayTimeline date={day.date} items={items} header={header} placeholder={renderPlaceholder()} />
+      {!isError && <FloatingActions {...day} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export function FloatingActions({ date, today }: SelectedDay): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const toastOffset = useToastStore(({ toast }) => (toast ? SIZE.button + SPACING.lg : 0));
+  const toastOffset = useToastStore(({ toast, toastHeight }) => (toast ? toastHeight + SPACING.lg : 0));
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(-toastOffset, { duration: DURATION_MS.fast }) }],
   }));
@@ -25,7 +25,14 @@ export function FloatingActions({ date, today }: SelectedDay): ReactElement {
   return (
     <Animated.View style={[styles.bar, offsetStyle]}>
       {date < today && (
-        <Button variant="secondary" label={t('day.backToToday')} onPress={selectToday} style={styles.todayButton} />
+        <Button
+          variant="secondary"
+          icon="today-outline"
+          label={t('common.today')}
+          aria-label={t('day.backToToday')}
+          onPress={selectToday}
+          style={styles.todayButton}
+        />
       )}
       <Touchable aria-label={t('day.add.button')} onPress={() => setIsSheetOpen(true)} style={styles.addButton}>
         <Icon name="add" size={28} color="onPrimary" />

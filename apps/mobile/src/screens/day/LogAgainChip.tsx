@@ -2,6 +2,7 @@ import type { TimelineItem } from '@catkin/core';
 import { router, type Href } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
 import { useDependencies } from '../../hooks/use-dependencies';
@@ -48,7 +49,11 @@ export function LogAgainChip({
       aria-label={t('day.logAgain.chip', { name })}
       icon={icon}
       isSelected={isHighlighted}
+      numberOfLines={1}
       onPress={handlePress}
+      style={styles.chip}
     />
   );
 }
+
+const styles = StyleSheet.create({ chip: { maxWidth: 240 } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChipGroup } from '../../components/ChipGroup';
-import { RECORD_ICONS } from '../../components/icon-names';
 import { Section } from '../../components/Section';
+import { getItemIcon } from '../../components/timeline/item-icon';
 import { useReferenceData } from '../../hooks/use-reference-data';
 import { useTextContext } from '../../hooks/use-text-context';
 import { getRecordTitle } from '../../i18n/record-text';
@@ -21,7 +21,7 @@ interface LogAgainChipsProps {
 
 export function LogAgainChips({ suggestions, isToday }: LogAgainChipsProps): ReactElement | null {
   const textContext = useTextContext();
-  const { t } = textContext;
+  const { t, catalog } = textContext;
   const activeFields = useReferenceData().symptomFields.filter(({ archived }) => !archived);
   if (activeFields.length === 0 && suggestions.length === 0) return null;
 
@@ -42,7 +42,7 @@ export function LogAgainChips({ suggestions, isToday }: LogAgainChipsProps): Rea
           <LogAgainChip
             key={getSuggestionKey(item)}
             name={getRecordTitle(textContext, item)}
-            icon={RECORD_ICONS[item.type]}
+            icon={getItemIcon(catalog, item)}
             isToday={isToday}
             createItem={(dependencies) => createCopy(dependencies, item)}
             formHref={getFormHref(item.type, { copyId: item.record.id })}

@@ -21,7 +21,7 @@ export function WeekDay(props: DayCellProps): ReactElement {
         <AppText variant="heading" color={color} isCompact>
           {formatter.formatDate(date, 'day')}
         </AppText>
-        <DayMark summary={summary} dotColor={isSelected ? 'onPrimary' : 'primary'} />
+        <DayMark hasEmptyDash summary={summary} dotColor={isSelected ? 'onPrimary' : 'primary'} />
       </View>
     </DayCell>
   );

@@ -1,20 +1,20 @@
-import { addDays, listDates } from '@catkin/core';
+import { listDates, type DateRange } from '@catkin/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../constants/layout';
-import { useTextContext } from '../../hooks/use-text-context';
+import type { DaySummaries } from '../../services/day-service';
 import { selectDate } from '../../store/day-store';
-import { useDaySummaries } from './use-day-summaries';
 import type { SelectedDay } from './use-selected-day';
 import { WeekDay } from './WeekDay';
 
-const DAYS_PER_WEEK = 7;
+interface WeekStripProps extends SelectedDay {
+  week: DateRange;
+  summaries: DaySummaries;
+}
 
-export function WeekStrip({ date: selectedDate, today }: SelectedDay): ReactElement {
-  const { t, formatter } = useTextContext();
-  const startDate = formatter.getWeekStart(selectedDate);
-  const week = { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
-  const summaries = useDaySummaries(week).data;
+export function WeekStrip({ date: selectedDate, today, week, summaries }: WeekStripProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('day.week')} style={styles.strip}>
       {listDates(week).map((date) => (
@@ -22,7 +22,7 @@ export function WeekStrip({ date: selectedDate, today }: SelectedDay): ReactElem
           <WeekDay
             date={date}
             today={today}
-            summary={summaries?.[date]}
+            summary={summaries[date]}
             isSelected={date === selectedDate}
             onPress={() => selectDate(date, today)}
           />

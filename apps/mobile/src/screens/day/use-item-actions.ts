@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useTextContext } from '../../hooks/use-text-context';
+import { useUndoToast } from '../../hooks/use-undo-toast';
 import { getRecordTitle } from '../../i18n/record-text';
 import { deleteItem, putItem } from '../../services/day-service';
 import { createCopy } from '../../services/log-again-service';
 import { selectToday } from '../../store/day-store';
 import { getFormHref } from '../forms/form-href';
 import { useQuickLog } from './use-quick-log';
-import { useUndoToast } from './use-undo-toast';
 
 export type ItemActions = Record<'edit' | 'logAgain' | 'remove', (item: TimelineItem) => void>;
 

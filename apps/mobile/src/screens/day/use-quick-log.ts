@@ -1,8 +1,8 @@
 import type { TimelineItem } from '@catkin/core';
 import { useTranslation } from 'react-i18next';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
+import { useUndoToast } from '../../hooks/use-undo-toast';
 import { deleteItem, putItem } from '../../services/day-service';
-import { useUndoToast } from './use-undo-toast';
 
 /** Returns a function that saves a new `item` without a form, offers Undo, and resolves to whether it was saved. */
 export function useQuickLog(): (item: TimelineItem, name: string) => Promise<boolean> {
