@@ -20,7 +20,8 @@ export function Chip({
   label,
   icon,
   trailingIcon,
-  isSelected = false, numberOfLines,
+  isSelected = false,
+  numberOfLines,
   style,
   ...touchableProps
 }: ChipProps): ReactElement {

@@ -36,7 +36,13 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant={navigation ? 'heading' : 'title'} numberOfLines={navigation ? undefined : 1} adjustsFontSizeToFit={!navigation} isCompact>
+          <AppText
+            role="heading"
+            variant={navigation ? 'heading' : 'title'}
+            numberOfLines={navigation ? undefined : 1}
+            adjustsFontSizeToFit={!navigation}
+            isCompact
+          >
             {title}
           </AppText>
         ) : null}

@@ -42,12 +42,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         handleComponent={null}
         style={styles.sheet}
       >
-        <BottomSheetScrollView
-          stickyHeaderIndices={[0]}
-          contentContainerStyle={{ paddingBottom: footer ? footerHeight + SPACING.md : paddingBottom }}
-        >
+        <BottomSheetScrollView stickyHeaderIndices={[0]}>
           <SheetHeader title={title} onClose={onClose} />
           <View style={styles.content}>{children}</View>
+          <View style={{ height: footer ? footerHeight + SPACING.md : paddingBottom }} />
         </BottomSheetScrollView>
         {footer && (
           <View
