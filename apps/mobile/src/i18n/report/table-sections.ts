@@ -1,0 +1,124 @@
+import { getTriggerFinding } from '@catkin/core';
+import type { ReportSection, TableBlock, TriggerFinding, TriggerPair } from '@catkin/core';
+import {
+  MEDICATION_COLUMNS,
+  TRIGGER_COLUMNS,
+  type Column,
+  type ColumnId,
+  type ComparedPair,
+} from '../analysis-columns';
+import { getEvidenceLabel, getMultipleTestingNote } from '../analysis-text';
+import type { TextContext } from '../record-text';
+import { formatMean } from '../statistics-text';
+import { getFieldName, type ReportData } from './report-data';
+
+/** The app's table scrolls sideways. A page has room for these, beside the paired counts and means. */
+const PRINTED_COLUMN_IDS: ColumnId[] = [
+  'cohensD',
+  'cohensDInterval',
+  'pValue',
+  'oddsRatio',
+  'bestWindow',
+  'correctedPValue',
+];
+
+function selectPrintedColumns<Pair>(columns: Column<Pair>[]): Column<Pair>[] {
+  return PRINTED_COLUMN_IDS.flatMap((printedId) => columns.filter(({ id }) => id === printedId));
+}
+
+function listValueColumns<Pair>({ t }: TextContext, columns: Column<Pair>[]): TableBlock['columns'] {
+  const titles = selectPrintedColumns(columns).map(({ id }) => t(`analysis.columns.${id}`));
+  return [t('report.table.counts'), t('report.table.means'), ...titles].map((title) => ({ title, isNumeric: true }));
+}
+
+function listValueCells<Pair extends ComparedPair>(
+  context: TextContext,
+  columns: Column<Pair>[],
+  pair: Pair,
+): string[] {
+  const { test, control } = pair.comparison;
+  return [
+    `${test.count} / ${control.count}`,
+    `${formatMean(context, test.mean)} / ${formatMean(context, control.mean)}`,
+    ...selectPrintedColumns(columns).map(({ formatCell }) => formatCell(context, pair)),
+  ];
+}
+
+function getCohensD({ comparison }: ComparedPair): number {
+  return comparison.effect?.cohensD ?? 0;
+}
+
+/** Names the allergens of the range that no row covers, so that their absence is not read as a result. */
+function describeUntestedAllergens(
+  { t, catalog }: TextContext,
+  { records }: ReportData,
+  testedPairs: TriggerPair[],
+): string | undefined {
+  const untestedIds = new Set([
+    ...records.exposures.map(({ allergenId }) => allergenId),
+    ...records.foods.flatMap(({ allergenIds }) => allergenIds),
+  ]);
+  for (const { allergenId } of testedPairs) untestedIds.delete(allergenId);
+  if (untestedIds.size === 0) return undefined;
+  return `${t('report.table.untested')} ${[...untestedIds].map(catalog.getAllergenName).join(', ')}`;
+}
+
+export function createTriggerTableSection(context: TextContext, data: ReportData): ReportSection {
+  const { t, catalog } = context;
+  const title = t('report.table.title');
+  const pairs = data.analysis.triggers
+    .filter(({ comparison }) => comparison.isSufficient)
+    .sort((left, right) => getCohensD(right) - getCohensD(left));
+  const footnote = describeUntestedAllergens(context, data, pairs);
+  if (pairs.length === 0) return { title, blocks: footnote ? [{ type: 'paragraph', text: footnote }] : [] };
+
+  const rowGroups = data.analysis.fieldIds.map((fieldId) => ({
+    title: getFieldName(data, fieldId),
+    rows: pairs
+      .filter((pair) => pair.fieldId === fieldId)
+      .map((pair) => ({
+        cells: [
+          catalog.getAllergenName(pair.allergenId),
+          ...listValueCells(context, TRIGGER_COLUMNS, pair),
+          getTriggerFinding(pair) ? getEvidenceLabel(context, pair) : '',
+        ],
+        isEmphasized: pair.evidence === 'robust',
+      })),
+  }));
+  const columns = [
+    { title: t('analysis.columns.allergen') },
+    ...listValueColumns(context, TRIGGER_COLUMNS),
+    { title: t('analysis.columns.evidence') },
+  ];
+  return {
+    title,
+    description: `${getMultipleTestingNote(context, pairs.length)} ${t('report.table.description')}`,
+    blocks: [{ type: 'table', columns, rowGroups: rowGroups.filter(({ rows }) => rows.length > 0) }],
+    footnote,
+  };
+}
+
+/** Covers the pairs of `findings` only: without a link, there is no reaction for a medication to ease. */
+export function createMedicationTableSection(
+  context: TextContext,
+  data: ReportData,
+  findings: TriggerFinding[],
+): ReportSection {
+  const { t, catalog } = context;
+  const rowGroups = findings
+    .map(({ pair: { allergenId, fieldId } }) => ({
+      title: `${getFieldName(data, fieldId)} · ${catalog.getAllergenName(allergenId)}`,
+      rows: data.analysis.medications
+        .filter((pair) => pair.allergenId === allergenId && pair.fieldId === fieldId && pair.comparison.isSufficient)
+        .map((pair) => ({
+          cells: [catalog.getMedicationName(pair.medicationId), ...listValueCells(context, MEDICATION_COLUMNS, pair)],
+        })),
+    }))
+    .filter(({ rows }) => rows.length > 0);
+  const columns = [{ title: t('analysis.columns.medication') }, ...listValueColumns(context, MEDICATION_COLUMNS)];
+  return {
+    title: t('report.table.medicationTitle'),
+    description: t('report.table.medicationDescription'),
+    blocks: rowGroups.length > 0 ? [{ type: 'table', columns, rowGroups }] : [],
+  };
+}

@@ -1,0 +1,99 @@
+import { getRatingBand, MAX_RATING } from '../diary';
+import { html, type Markup } from './html';
+import { renderChart } from './render-chart';
+import type { DayBlock, FindingBlock, ParagraphBlock, ReportBlock, TableBlock, TableRow } from './report-document';
+
+function renderLines(text: string): Markup[] {
+  return text.split(/\r\n|[\r\n]/).map((line, index) => (index === 0 ? html`${line}` : html`<br />${line}`));
+}
+
+function renderParagraph({ heading, text }: ParagraphBlock): Markup {
+  return html`<p class="paragraph">${heading ? html`<b>${heading}</b> ` : ''}${text}</p>`;
+}
+
+function renderMeanBar({ label, mean, meanText, countText }: FindingBlock['bars'][number]): Markup {
+  const percent = ((100 * mean) / MAX_RATING).toFixed(1);
+  return html`<div class="mean">
+    <span>${label}</span>
+    <svg aria-hidden="true">
+      <rect class="track" width="100%" height="100%" rx="3" />
+      <rect width="${percent}%" height="100%" rx="3" />
+    </svg>
+    <b>${meanText}</b> <span>${countText}</span>
+  </div>`;
+}
+
+function renderFinding({ sentence, evidence, isConsistent, detail, bars }: FindingBlock): Markup {
+  const parts = sentence.map(({ text, isName }) => (isName ? html`<b>${text}</b>` : text));
+  return html`<article class="card finding ${isConsistent ? 'consistent' : 'uncertain'}">
+    <div>
+      <p class="sentence">${parts}</p>
+      <p class="muted"><span class="badge">${evidence}</span> ${detail}</p>
+    </div>
+    <div class="means">${bars.map(renderMeanBar)}</div>
+  </article>`;
+}
+
+function renderTable({ columns, rowGroups }: TableBlock): Markup {
+  const classNames = columns.map(({ isNumeric, isWide }) => (isNumeric ? 'numeric' : isWide ? 'wide' : 'text'));
+  const renderRow = ({ cells, isEmphasized }: TableRow): Markup =>
+    html`<tr class="${isEmphasized ? 'emphasized' : ''}">
+      ${cells.map((cell, index) => html`<td class="${classNames[index]}">${renderLines(cell)}</td>`)}
+    </tr>`;
+  const renderGroupTitle = (title: string): Markup =>
+    html`<tr class="group">
+      <th colspan="${columns.length}" scope="rowgroup">${title}</th>
+    </tr>`;
+
+  return html`<div class="table">
+    <table>
+      <thead>
+        <tr>
+          ${columns.map(({ title }, index) => html`<th class="${classNames[index]}" scope="col">${title}</th>`)}
+        </tr>
+      </thead>
+      ${rowGroups.map(
+        ({ title, rows }) =>
+          html`<tbody>
+            ${title ? renderGroupTitle(title) : ''}${rows.map(renderRow)}
+          </tbody>`,
+      )}
+    </table>
+  </div>`;
+}
+
+function renderEvent({ time, title, detail }: DayBlock['events'][number]): Markup {
+  return html`<li>
+    <span class="muted">${time}</span> <span><b>${title}</b> <span class="muted">${renderLines(detail)}</span></span>
+  </li>`;
+}
+
+function renderDay({ title, subtitle, ratings, note, events, remark }: DayBlock): Markup {
+  const badges = ratings.map(({ text, rating }) => html`<span class="badge ${getRatingBand(rating)}">${text}</span> `);
+  return html`<article class="card day">
+    <div>
+      <h3>${title}</h3>
+      <p class="muted">${subtitle}</p>
+      <p class="ratings">${badges}</p>
+      ${note ? html`<p class="note">${renderLines(note)}</p>` : ''}
+    </div>
+    <ul>
+      ${events.map(renderEvent)}${remark ? html`<li class="remark muted">${remark}</li>` : ''}
+    </ul>
+  </article>`;
+}
+
+export function renderBlock(block: ReportBlock): Markup {
+  switch (block.type) {
+    case 'paragraph':
+      return renderParagraph(block);
+    case 'finding':
+      return renderFinding(block);
+    case 'table':
+      return renderTable(block);
+    case 'chart':
+      return renderChart(block);
+    case 'day':
+      return renderDay(block);
+  }
+}
