@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { defineScreenshots } from './capture';
 
 const pressRowMenu = (page, t) =>
@@ -40,6 +41,9 @@ defineScreenshots('day-long-names', '/?scenario=long-names', async ({ page, t, p
     .nth(1)
     .click();
   await capture('logged');
+  const addButton = await page.getByRole('button', { name: t('day.add.button') }).boundingBox();
+  const toast = await page.getByRole('status').boundingBox();
+  expect(addButton.y + addButton.height, 'bottom edge of the add button').toBeLessThan(toast.y);
   await press(t('day.previousDay'));
   await capture('yesterday');
 });

@@ -158,3 +158,10 @@ describe('deleting a record', () => {
     expect(listTimes()).toEqual(['12:30']);
   });
 });
+
+test('a due backup is mentioned on today only', async () => {
+  await renderApp({ diary: { foods: [createFood('2026-01-05', '08:00', 'Muesli')] } });
+  expect(screen.getByText('Back up your diary')).toBeOnTheScreen();
+  await press('Previous day');
+  expect(screen.queryByText('Back up your diary')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { getRatingBand } from '@catkin/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { ColorName } from '../../constants/colors';
@@ -10,25 +10,23 @@ import type { DaySummary } from '../../services/day-service';
 interface DayMarkProps {
   summary?: DaySummary;
   dotColor?: ColorName;
-  /** Draws a dash, instead of a blank, when there is no `summary`. */
-  hasEmptyDash?: boolean;
+  /** Inverts the rating's colours, for a background that already has its tint. */
+  isSolid?: boolean;
+  /** Shown without a `summary`. */
+  placeholder?: ReactNode;
 }
 
 /** A day's highest rating, or a dot for a day with only other records. */
-export function DayMark({ summary, dotColor = 'primary', hasEmptyDash }: DayMarkProps): ReactElement {
+export function DayMark({ summary, dotColor = 'primary', isSolid, placeholder }: DayMarkProps): ReactElement {
   const { colors, ratingColors } = useTheme();
   if (summary?.highestRating === undefined) {
-    return (
-      <View style={styles.mark}>
-        {summary && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
-        {!summary && hasEmptyDash && <View style={[styles.dash, { backgroundColor: colors.primaryOutline }]} />}
-      </View>
-    );
+    const dot = <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />;
+    return <View style={styles.mark}>{summary ? dot : placeholder}</View>;
   }
   const { container, text } = ratingColors[getRatingBand(summary.highestRating)];
   return (
-    <View style={[styles.mark, { backgroundColor: container }]}>
-      <AppText variant="caption" weight="bold" isCompact style={{ color: text }}>
+    <View style={[styles.mark, { backgroundColor: isSolid ? text : container }]}>
+      <AppText variant="caption" weight="bold" isCompact style={{ color: isSolid ? container : text }}>
         {summary.highestRating}
       </AppText>
     </View>
@@ -43,6 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  dash: { width: SPACING.md, height: 2, borderRadius: RADIUS.full },
   dot: { width: 6, height: 6, borderRadius: RADIUS.full },
 });

@@ -21,7 +21,7 @@ export function HeatMapDay(props: DayCellProps): ReactElement {
         <AppText variant="rowTitle" weight={isSelected ? 'bold' : 'medium'} isCompact>
           {formatter.formatDate(date, 'day')}
         </AppText>
-        <DayMark summary={summary} />
+        <DayMark isSolid summary={summary} />
       </View>
     </DayCell>
   );

@@ -21,7 +21,11 @@ export function WeekDay(props: DayCellProps): ReactElement {
         <AppText variant="heading" color={color} isCompact>
           {formatter.formatDate(date, 'day')}
         </AppText>
-        <DayMark hasEmptyDash summary={summary} dotColor={isSelected ? 'onPrimary' : 'primary'} />
+        <DayMark
+          placeholder={date <= today && <View style={styles.dash} />}
+          summary={summary}
+          dotColor={isSelected ? 'onPrimary' : 'primary'}
+        />
       </View>
     </DayCell>
   );
@@ -37,6 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  dash: { width: 10, height: 2, borderRadius: RADIUS.full, backgroundColor: colors.outline },
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
