@@ -1,8 +1,16 @@
 // Usage: npm run --silent analyze -- FILE...
 // Prints one JSON line per backup file. docs/analysis.md describes the format.
 import { readFileSync } from 'node:fs';
-import { ALLERGENS, analyzeDiaryInSteps, describeBackupError, parseBackup } from '@catkin/core';
-import type { AnalysisStage, Backup, MedicationPair, TriggerPair } from '@catkin/core';
+import {
+  ALLERGENS,
+  analyzeDiaryInSteps,
+  describeBackupError,
+  parseBackup,
+  type AnalysisStage,
+  type Backup,
+  type MedicationPair,
+  type TriggerPair,
+} from '@catkin/core';
 
 function formatTrigger(pair: TriggerPair): object {
   const { test, control, effect } = pair.comparison;

@@ -1,6 +1,7 @@
 import type { Indicator } from '../statistics/indicator';
 import type { Design } from './design';
 import { fitSymptomModel, type ExposureTest, type SymptomModel } from './symptom-model';
+import type { EventSeries } from './timeline';
 import type { TableRow } from './trigger-table';
 
 /** Weighted Bonferroni factors: the profile window gets half of the error rate, and each shifted window a sixth. */
@@ -19,6 +20,7 @@ interface WindowTest {
 /** The test of one allergen for one symptom, given the other selected allergens. */
 export interface AllergenTest extends WindowTest {
   row: TableRow;
+  allergen: EventSeries;
   /** The allergen's exposed rows, by window index. */
   exposedRows: Indicator[];
   /** The indicators of the other selected allergens. */
@@ -61,7 +63,8 @@ function testAllergens(
     const others = selected.filter((test) => test.row !== row);
     const covariates = others.flatMap((test) => test.exposedRows);
     const testExposure = others.length === selected.length ? testUnselected : model.createTest(covariates);
-    return { row, exposedRows, covariates, ...testWindows(testExposure, row, exposedRows) };
+    const allergen = design.allergens[allergenIndex];
+    return { row, allergen, exposedRows, covariates, ...testWindows(testExposure, row, exposedRows) };
   });
 }
 

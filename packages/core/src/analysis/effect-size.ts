@@ -16,6 +16,11 @@ export function isPositiveFinding({ effect }: Comparison): boolean {
   return effect !== null && effect.cohensD > 0 && getStrength(effect) !== null;
 }
 
+/** Whether `comparison` is a finding with lower ratings in its test group. */
+export function isNegativeFinding(comparison: Comparison): boolean {
+  return getStrength(comparison.effect) !== null && !isPositiveFinding(comparison);
+}
+
 /** Returns |d|, or 0 when `comparison` has no effect. */
 export function getEffectSize({ effect }: Comparison): number {
   return Math.abs(effect?.cohensD ?? 0);

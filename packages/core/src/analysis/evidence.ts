@@ -1,6 +1,7 @@
 import { correctPValues } from '../statistics/benjamini-hochberg';
 import { selectAllergens, type AllergenTest, type SymptomSelection } from './allergen-selection';
 import type { Evidence, TriggerPair } from './analysis-types';
+import { isConfirmed } from './confirmation';
 import { findConfoundingAllergenId } from './confounding-allergen';
 import type { Design } from './design';
 import { isPositiveFinding } from './effect-size';
@@ -28,9 +29,9 @@ function getEvidence({ comparison }: TableRow, isRobust: boolean, isConfounded: 
 
 function gradePairs(design: Design, selection: SymptomSelection, correctedPValues: CorrectedPValues): TriggerPair[] {
   const { ratings, model, tests } = selection;
-  const robustTests = tests
-    .filter((test) => (correctedPValues.get(test) ?? 1) <= FALSE_DISCOVERY_RATE)
-    .filter(({ row, windowIndex }) => isPositiveFinding(row.windowComparisons[windowIndex]));
+  const robustTests = tests.filter(
+    (test) => (correctedPValues.get(test) ?? 1) <= FALSE_DISCOVERY_RATE && isConfirmed(design, selection, test),
+  );
 
   return tests.map((test) => {
     const isRobust = robustTests.includes(test);

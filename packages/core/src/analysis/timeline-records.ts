@@ -27,11 +27,11 @@ export function isInRange(date: LocalDate, range: DateRange | undefined): boolea
 }
 
 /** Returns the records in `range` and up to `nowMs`, by instant. The id breaks ties, so input order is irrelevant. */
-export function selectRecords<Record extends { id: string; timestamp: Timestamp }>(
-  records: Record[],
+export function selectRecords<Item extends { id: string; timestamp: Timestamp }>(
+  records: Item[],
   range: DateRange | undefined,
   nowMs: number,
-): { record: Record; epochMs: number }[] {
+): { record: Item; epochMs: number }[] {
   return records
     .filter(({ timestamp }) => isInRange(getLocalDate(timestamp), range))
     .map((record) => ({ record, epochMs: getEpochMs(record.timestamp) }))

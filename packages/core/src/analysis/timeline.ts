@@ -1,5 +1,14 @@
-import { getEpochMs, getLocalDate, getLocalTime, HOUR_MS } from '../diary';
-import type { DateRange, LocalDate, SymptomEntry, SymptomField, Timestamp } from '../diary';
+import {
+  getEpochMs,
+  getLocalDate,
+  getLocalTime,
+  HOUR_MS,
+  type DateRange,
+  type LocalDate,
+  type SymptomEntry,
+  type SymptomField,
+  type Timestamp,
+} from '../diary';
 import type { AnalysisInput, TimeWindow } from './analysis-types';
 import { groupBy } from './group-by';
 import { getAnalysisLoadRange } from './load-range';

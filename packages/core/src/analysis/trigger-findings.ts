@@ -36,25 +36,28 @@ export function getTriggerFinding(pair: TriggerPair): TriggerFinding | null {
   };
 }
 
-function isNamedBy(findings: TriggerFinding[], { allergenId, fieldId }: TriggerPair): boolean {
-  return findings.some((finding) => finding.pair.fieldId === fieldId && finding.allergenIds.includes(allergenId));
+function namesAllergen({ pair, allergenIds }: TriggerFinding, fieldId: string, allergenId: string): boolean {
+  return pair.fieldId === fieldId && allergenIds.includes(allergenId);
 }
 
-/**
- * Returns the findings of the Simple level. An allergen that a consistent finding names has no row of its own for
- * that symptom. `allergenId` keeps only the findings that name it.
- */
+/** Drops each finding whose allergens are all named by a wider or higher-ranked consistent finding of its symptom. */
+function dropMergedFindings(rankedFindings: TriggerFinding[]): TriggerFinding[] {
+  const widestFirst = [...rankedFindings].sort((left, right) => right.allergenIds.length - left.allergenIds.length);
+  const mergingFindings = widestFirst.filter(({ allergenIds }) => allergenIds.length > 1);
+  return rankedFindings.filter((finding) => {
+    const firstNaming = mergingFindings.find((other) =>
+      finding.allergenIds.every((allergenId) => namesAllergen(other, finding.pair.fieldId, allergenId)),
+    );
+    return firstNaming === undefined || firstNaming === finding;
+  });
+}
+
+/** Returns the findings of the Simple level. `allergenId` keeps only the findings that name it. */
 export function listTriggerFindings({ triggers }: Pick<Analysis, 'triggers'>, allergenId?: string): TriggerFindings {
   const rankedFindings = triggers
     .flatMap((pair) => getTriggerFinding(pair) ?? [])
     .sort((left, right) => getEffectSize(right.comparison) - getEffectSize(left.comparison));
-
-  const consistent: TriggerFinding[] = [];
-  for (const finding of rankedFindings.filter(({ section }) => section === 'consistent')) {
-    const isMerged = finding.allergenIds.every((id) => isNamedBy(consistent, { ...finding.pair, allergenId: id }));
-    if (!isMerged) consistent.push(finding);
-  }
-  const findings = [...consistent, ...rankedFindings.filter(({ pair }) => !isNamedBy(consistent, pair))].filter(
+  const findings = dropMergedFindings(rankedFindings).filter(
     ({ allergenIds }) => allergenId === undefined || allergenIds.includes(allergenId),
   );
   return {
