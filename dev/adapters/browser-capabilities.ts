@@ -7,6 +7,7 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 export function createBrowserCapabilities(namespace: string): DeviceCapabilities {
   return {
     ...expoCapabilities,
+    appearance: { setColorScheme: () => {} },
     biometrics: {
       getEnrolledType: async () => 'fingerprint',
       authenticate: async ({ promptMessage }) => window.confirm(promptMessage),

@@ -1,7 +1,7 @@
 import * as ExpoSecureStore from 'expo-secure-store';
 
 export interface SecureStore {
-  /** Resolves to `null` for a missing `key`, and rejects when the store is unreadable. */
+  /** Rejects when the store is unreadable. Resolves to `null` for a missing `key`, and on Android for a lost Keystore key. */
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   delete(key: string): Promise<void>;

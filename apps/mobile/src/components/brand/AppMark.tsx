@@ -5,6 +5,15 @@ import { BRAND_COLORS } from './brand-colors';
 export function AppMark({ size }: { size: number }): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
+      <AppMarkShapes />
+    </Svg>
+  );
+}
+
+/** The mark in a 100 × 100 coordinate system, for use inside another SVG. */
+export function AppMarkShapes(): ReactElement {
+  return (
+    <G>
       <Rect width={100} height={100} rx={24} fill={BRAND_COLORS.background} />
       <G fill="none" stroke={BRAND_COLORS.branch} strokeLinecap="round" strokeLinejoin="round">
         <Path d="M17.7 27.2Q42 13.5 54 24.7Q60 19.5 67 20.2" strokeWidth={3.5} />
@@ -24,6 +33,6 @@ export function AppMark({ size }: { size: number }): ReactElement {
         <Circle cx={54} cy={76} r={4.5} />
         <Circle cx={52} cy={84.5} r={3.1} />
       </G>
-    </Svg>
+    </G>
   );
 }

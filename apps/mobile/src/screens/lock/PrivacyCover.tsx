@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppMark } from '../../components/brand/AppMark';
+import { useDependencies } from '../../hooks/use-dependencies';
+import { useReferenceData } from '../../hooks/use-reference-data';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { showToast } from '../../store/toast-store';
+
+/**
+ * Hides `children` from the app switcher. The system protection works without a render, and the opaque cover
+ * adds to it: the iOS blur is translucent, and neither platform's protection outlasts the resume.
+ */
+export function PrivacyCover({ isCovered, children }: { isCovered: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { screenPrivacy } = useDependencies();
+  const { pinEnabled } = useReferenceData().settings;
+
+  useEffect(() => {
+    screenPrivacy.setEnabled(pinEnabled).catch(() => {
+      if (pinEnabled) showToast({ message: t('lock.coverFailed'), isError: true });
+    });
+  }, [screenPrivacy, pinEnabled, t]);
+
+  return (
+    <>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {isCovered && (
+        <View accessible role="img" aria-label={t('common.appName')} style={[StyleSheet.absoluteFill, styles.cover]}>
+          <AppMark size={96} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { flex: 1 },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { RADIUS, SIZE, SPACING } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/use-theme';
+import { useIsShortWindow } from '../lock/use-is-short-window';
+import { StepDots } from './StepDots';
+import { useBackPress } from './use-back-press';
+
+export interface StepProps {
+  stepIndex: number;
+  stepCount: number;
+  onNext: () => void;
+  onBack?: () => void;
+}
+
+interface StepLayoutProps extends StepProps {
+  /** An SVG that scales to its container. */
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  nextLabel: string;
+  isNextDisabled?: boolean;
+  onSkip?: () => void;
+  children?: ReactNode;
+}
+
+export function StepLayout({ onNext, onBack, onSkip, ...props }: StepLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  useBackPress(onBack);
+
+  const header = (onBack || !isShortWindow) && (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-back" label={t('common.actions.back')} onPress={() => onBack()} />}
+      {onSkip && <Button variant="text" label={t('onboarding.skip')} onPress={() => onSkip()} />}
+    </View>
+  );
+  const footer = (
+    <>
+      <StepDots stepIndex={props.stepIndex} stepCount={props.stepCount} />
+      <Button label={props.nextLabel} disabled={props.isNextDisabled} onPress={() => onNext()} />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View style={styles.panel}>
+        <View style={[StyleSheet.absoluteFill, styles.illustration]}>{props.illustration}</View>
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="title" isCentered style={isShortWindow && styles.compactTitle}>
+          {props.title}
+        </AppText>
+        <AppText variant={isShortWindow ? 'body' : 'large'} color="onSurfaceVariant" isCentered>
+          {props.message}
+        </AppText>
+      </View>
+      {props.children}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZE.addButton,
+    paddingHorizontal: SPACING.gutter,
+  },
+  // The panel takes the height that the step's content leaves.
+  panel: {
+    flexGrow: 1,
+    minHeight: 88,
+    maxHeight: 340,
+    borderRadius: RADIUS.illustration,
+    backgroundColor: colors.primaryContainer,
+  },
+  illustration: { alignItems: 'center', justifyContent: 'center' },
+  text: { gap: SPACING.sm },
+  compactTitle: { fontSize: 22, lineHeight: 28 },
+}));

@@ -1,0 +1,2 @@
+/** Unlocks the `locked` scenario. */
+export const TEST_PIN = '1234';

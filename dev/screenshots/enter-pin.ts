@@ -1,0 +1,3 @@
+export async function enterPin(page, pin) {
+  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
+}
