@@ -10,7 +10,7 @@ import type { DaySummary } from '../../services/day-service';
 interface DayMarkProps {
   summary?: DaySummary;
   dotColor?: ColorName;
-  /** Inverts the rating's colours, for a background that already has its tint. */
+  /** Inverts the rating's colours, so that it stands out without colour vision. */
   isSolid?: boolean;
   /** Shown without a `summary`. */
   placeholder?: ReactNode;

@@ -13,15 +13,15 @@ export function HeatMapDay(props: DayCellProps): ReactElement {
   const styles = useStyles();
   const { ratingColors } = useTheme();
   const { formatter } = useTextContext();
-  const rating = summary?.highestRating;
-  const tint = rating !== undefined && { backgroundColor: ratingColors[getRatingBand(rating)].container };
+  const band = summary?.highestRating === undefined ? undefined : getRatingBand(summary.highestRating);
+  const tint = band && { backgroundColor: ratingColors[band].container };
   return (
     <DayCell {...props}>
       <View style={[styles.day, tint, date === today && styles.today, isSelected && styles.selected]}>
         <AppText variant="rowTitle" weight={isSelected ? 'bold' : 'medium'} isCompact>
           {formatter.formatDate(date, 'day')}
         </AppText>
-        <DayMark isSolid summary={summary} />
+        <DayMark isSolid={band === 'high'} summary={summary} />
       </View>
     </DayCell>
   );
