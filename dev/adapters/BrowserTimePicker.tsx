@@ -10,7 +10,7 @@ export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): 
     <input
       type="time"
       aria-label={label}
-      defaultValue={value}
+      value={value}
       onChange={({ target }) => target.value && onChange(target.value)}
       style={{
         height: SIZE.button,

@@ -39,3 +39,31 @@ export async function planActiveFields(
 export async function addFields(dependencies: AppDependencies, names: string[]): Promise<void> {
   await dependencies.repository.applyChanges(await planActiveFields(dependencies, names));
 }
+
+export function renameField({ repository }: AppDependencies, field: SymptomField, name: string): Promise<void> {
+  return repository.put('symptomFields', { ...field, name: name.trim() });
+}
+
+export function setFieldArchived(
+  { repository }: AppDependencies,
+  field: SymptomField,
+  archived: boolean,
+): Promise<void> {
+  return repository.put('symptomFields', { ...field, archived });
+}
+
+/** Gives each of `fields` its index as its order, in one transaction. */
+export function saveFieldOrder({ repository }: AppDependencies, fields: SymptomField[]): Promise<void> {
+  return repository.applyChanges(
+    fields.map((field, order) => ({ action: 'put', type: 'symptomFields', record: { ...field, order } })),
+  );
+}
+
+export function hasFieldRatings({ repository }: AppDependencies, fieldId: string): Promise<boolean> {
+  return repository.hasRatings(fieldId);
+}
+
+/** Rejects for a field that has ratings. */
+export function deleteField({ repository }: AppDependencies, fieldId: string): Promise<void> {
+  return repository.delete('symptomFields', fieldId);
+}

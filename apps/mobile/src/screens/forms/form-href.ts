@@ -7,6 +7,8 @@ export type FormParams = {
   id?: string;
   /** A record whose values fill in the new one. */
   copyId?: string;
+  /** The unsaved draft to continue. */
+  draftId?: string;
   /** Presets every active field of the symptom form to 0. */
   noSymptoms?: '1';
   /** Preselects the allergen of the exposure form. */

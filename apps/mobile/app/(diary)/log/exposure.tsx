@@ -1,0 +1,1 @@
+export { ExposureFormScreen as default } from '../../../src/screens/forms/exposure/ExposureFormScreen';

@@ -1,0 +1,1 @@
+export { FoodFormScreen as default } from '../../../src/screens/forms/food/FoodFormScreen';

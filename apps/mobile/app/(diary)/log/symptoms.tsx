@@ -1,0 +1,1 @@
+export { SymptomFormScreen as default } from '../../../src/screens/forms/symptoms/SymptomFormScreen';

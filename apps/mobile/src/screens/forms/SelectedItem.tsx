@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/ListCard';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+
+/** The allergen or medication that a search has chosen. A press returns to the search. */
+export function SelectedItem(rowProps: ListRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListCard>
+      <ListRow
+        {...rowProps}
+        trailing={
+          <AppText variant="detail" weight="semibold" color="primary" isCompact>
+            {t('forms.change')}
+          </AppText>
+        }
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Timestamp } from '@catkin/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { useTextContext } from '../../hooks/use-text-context';
+import { useToday } from '../../hooks/use-today';
+import { formatShortTimestamp } from './timestamp-text';
+import { TimestampSheet } from './TimestampSheet';
+
+interface TimestampChipProps {
+  timestamp: Timestamp;
+  onChange: (timestamp: Timestamp) => void;
+}
+
+export function TimestampChip({ timestamp, onChange }: TimestampChipProps): ReactElement {
+  const textContext = useTextContext();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const text = formatShortTimestamp(textContext, timestamp, today);
+  return (
+    <>
+      <Chip
+        icon="time-outline"
+        label={text}
+        aria-label={`${textContext.t('forms.timestamp.title')}, ${text}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.chip}
+      />
+      {isOpen && (
+        <TimestampSheet
+          initialTimestamp={timestamp}
+          onClose={() => setIsOpen(false)}
+          onConfirm={(confirmedTimestamp) => {
+            setIsOpen(false);
+            onChange(confirmedTimestamp);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+// Leaves room for the screen's title; a longer label wraps.
+const styles = StyleSheet.create({ chip: { maxWidth: '46%' } });
