@@ -66,7 +66,7 @@ export interface WindowComparison extends Comparison {
   window: TimeWindow;
 }
 
-/** An adjusted odds ratio with its 95% interval. Above 1 means higher ratings. `interval` is null when unbounded. */
+/** An adjusted odds ratio with its 95% interval. Above 1 means higher ratings. A null `interval` is unbounded. */
 export type OddsRatio =
   | { status: 'estimated'; value: number; interval: Interval | null }
   | { status: 'insufficient' }
