@@ -120,6 +120,13 @@ describe('the profile', () => {
     expect(screen.getByRole('heading', { name: 'Apple' })).toBeOnTheScreen();
   });
 
+  test('Log exposure opens the exposure form for that allergen', async () => {
+    const { repository } = await renderApp({ url: '/allergen/cat' });
+    await press('Log exposure');
+    await press('Save');
+    expect(await listValues(repository, 'exposures', 'allergenId')).toEqual(['cat']);
+  });
+
   test('an unknown id shows the not-found screen', async () => {
     await renderApp({ url: '/allergen/unknown' });
     expect(screen.getByText('This page doesn’t exist')).toBeOnTheScreen();
@@ -134,6 +141,18 @@ describe('adding to my allergens', () => {
     await addAllergen('Sneezing', 'Itchy eyes');
     expect(await listValues(repository, 'symptomFields', 'name')).toEqual(['Sneezing', 'Itchy eyes']);
     expect(await listValues(repository, 'userAllergens', 'allergenId')).toEqual(['birch']);
+  });
+
+  test('the ticked suggestions appear as sliders in a new symptom entry', async () => {
+    await renderApp({ url: '/allergens' });
+    await press(/^Alder pollen/);
+    await addAllergen('Sneezing', 'Itchy eyes');
+    await press('Back');
+    await press('Today', 'tab');
+    await press('Add entry');
+    await press(/^Symptom entry/);
+    const sliderNames = screen.getAllByRole('adjustable').map((slider) => slider.props['aria-label']);
+    expect(sliderNames).toEqual(['Sneezing', 'Itchy eyes']);
   });
 
   test('does not offer a symptom that has a field in another language', async () => {
