@@ -1,5 +1,6 @@
 import {
   getTriggerFinding,
+  isSameWindow,
   MIN_GROUP_SIZE,
   SIGNIFICANCE_LEVEL,
   type MedicationFinding,
@@ -35,10 +36,16 @@ export function getTriggerCaveat({ t, catalog }: TextContext, finding: TriggerFi
   return allergenIds.length > 1 ? t('analysis.reasons.inseparable') : null;
 }
 
+/** Returns null when ratings were lower in the finding's delay window, which has the largest d of either sign. */
+export function getShownDelay({ pair, section, delay }: TriggerFinding): TimeWindow | null {
+  const effect = pair.windowComparisons.find(({ window }) => isSameWindow(window, delay))?.effect;
+  return section !== 'lower' && effect && effect.cohensD > 0 ? delay : null;
+}
+
 /** "Clearest 6–24 hours later". A window that opens in the first hour is no delay: "Clearest within 6 hours". */
 export function formatDelay(context: TextContext, { startHours, endHours }: TimeWindow): string {
-  if (startHours < 1) return context.t('analysis.delay.within', { count: Math.ceil(endHours) });
   const [start, end] = [startHours, endHours].map((hours) => formatHours(context, hours));
+  if (startHours < 1) return context.t('analysis.delay.within', { count: endHours, hours: end });
   return context.t('analysis.delay.later', { start, end });
 }
 

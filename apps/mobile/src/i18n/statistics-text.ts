@@ -10,6 +10,12 @@ export function formatMean({ formatter }: TextContext, mean: number | null): str
   return mean === null ? MISSING_VALUE : formatter.formatNumber(mean, 1);
 }
 
+/** "+1.5" */
+export function formatChange(context: TextContext, change: number | null): string {
+  const isIncrease = change !== null && Number(change.toFixed(1)) > 0;
+  return `${isIncrease ? '+' : ''}${formatMean(context, change)}`;
+}
+
 export function formatCohensD({ formatter }: TextContext, cohensD: number | null): string {
   return cohensD === null ? MISSING_VALUE : formatter.formatNumber(cohensD, 2);
 }

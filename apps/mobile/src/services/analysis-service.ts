@@ -8,6 +8,7 @@ import {
 } from '@catkin/core';
 import type { AppDependencies } from './dependencies';
 import { resolveRange, type RangeSelection } from './range-service';
+import { yieldToUi } from './yield-to-ui';
 
 /** How long the analysis runs before the UI gets a turn. The step that crosses this limit still finishes. */
 const TIME_SLICE_MS = 16;
@@ -41,9 +42,7 @@ async function analyzeInTimeSlices(input: AnalysisInput, { signal, onProgress }:
   const steps = analyzeDiaryInSteps(input);
   let fraction = 0;
   while (true) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    // React Native's AbortSignal has no throwIfAborted.
-    if (signal?.aborted) throw new Error('The analysis was aborted through its signal');
+    await yieldToUi(signal);
     onProgress?.(fraction);
     const deadlineMs = performance.now() + TIME_SLICE_MS;
     do {

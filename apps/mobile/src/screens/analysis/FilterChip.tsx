@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+import { Chip } from '../../components/Chip';
+import { OptionSheet } from '../../components/overlay/OptionSheet';
+
+interface FilterChipProps {
+  title: string;
+  /** The label of the option that removes the filter. */
+  allLabel: string;
+  ids: string[];
+  selectedId?: string;
+  getName: (id: string) => string;
+  onChange: (id?: string) => void;
+}
+
+export function FilterChip({ title, allLabel, ids, selectedId, getName, onChange }: FilterChipProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const options = ids
+    .map((id) => ({ value: id, label: getName(id) }))
+    .sort((left, right) => left.label.localeCompare(right.label));
+  return (
+    <>
+      <Chip
+        label={selectedId === undefined ? allLabel : getName(selectedId)}
+        accessibilityHint={title}
+        trailingIcon="chevron-down"
+        isSelected={selectedId !== undefined}
+        disabled={ids.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet<string | undefined>
+          title={title}
+          options={[{ value: undefined, label: allLabel }, ...options]}
+          value={selectedId}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RECORD_ICONS } from '../../components/icon-names';
+import { useTextContext } from '../../hooks/use-text-context';
+import { getMinimumMessage } from '../../i18n/analysis-text';
+
+const ICONS = { entries: RECORD_ICONS.entries, allergens: RECORD_ICONS.exposures, medications: RECORD_ICONS.intakes };
+
+export type MissingRecords = keyof typeof ICONS;
+
+/** The empty state of a range that has nothing to compare. */
+export function NoRecords({ missingRecords }: { missingRecords: MissingRecords }): ReactElement {
+  const context = useTextContext();
+  const { t } = context;
+  return (
+    <EmptyState
+      icon={ICONS[missingRecords]}
+      title={t(`analysis.empty.${missingRecords}.title`)}
+      message={t(`analysis.empty.${missingRecords}.message`)}
+    >
+      <Button label={t('analysis.empty.action')} onPress={() => router.navigate('/')} />
+      <AppText variant="detail" color="onSurfaceVariant" isCentered>
+        {getMinimumMessage(context)}
+      </AppText>
+    </EmptyState>
+  );
+}
