@@ -111,6 +111,7 @@ describe('opening a form', () => {
     await renderApp({ diary: { foods: [sandwich] } });
     await press('12:30');
     expect(screen).toHavePathnameWithParams(`/log/food?id=${sandwich.id}`);
+    expect(screen.getByDisplayValue('Cheese sandwich')).toBeOnTheScreen();
   });
 
   test('Edit in the row menu edits its record', async () => {
@@ -118,6 +119,7 @@ describe('opening a form', () => {
     await press('Options for Cheese sandwich, 12:30');
     await press('Edit');
     expect(screen).toHavePathnameWithParams(`/log/food?id=${sandwich.id}`);
+    expect(screen.getByDisplayValue('Cheese sandwich')).toBeOnTheScreen();
   });
 });
 

@@ -1,12 +1,4 @@
-import {
-  getEpochMs,
-  getLocalDate,
-  TIMED_RECORD_TYPES,
-  type DateRange,
-  type LocalDate,
-  type TimedRecords,
-  type TimelineItem,
-} from '@catkin/core';
+import { getLocalDate, listTimelineItems, type DateRange, type LocalDate, type TimelineItem } from '@catkin/core';
 import type { AppDependencies } from './dependencies';
 
 export interface DaySummary {
@@ -17,19 +9,14 @@ export interface DaySummary {
 /** A date without records has no key. */
 export type DaySummaries = Partial<Record<LocalDate, DaySummary>>;
 
-function listItems(records: TimedRecords): TimelineItem[] {
-  return TIMED_RECORD_TYPES.flatMap((type) => records[type].map((record) => ({ type, record }) as TimelineItem));
-}
-
 /** Returns the records whose wall-clock date is `date`, ordered by instant. */
 export async function loadTimeline({ repository }: AppDependencies, date: LocalDate): Promise<TimelineItem[]> {
-  const items = listItems(await repository.listInRange({ startDate: date, endDate: date }));
-  return items.sort((first, second) => getEpochMs(first.record.timestamp) - getEpochMs(second.record.timestamp));
+  return listTimelineItems(await repository.listInRange({ startDate: date, endDate: date }));
 }
 
 export async function loadDaySummaries({ repository }: AppDependencies, range: DateRange): Promise<DaySummaries> {
   const summaries: DaySummaries = {};
-  for (const { type, record } of listItems(await repository.listInRange(range))) {
+  for (const { type, record } of listTimelineItems(await repository.listInRange(range))) {
     const summary = (summaries[getLocalDate(record.timestamp)] ??= {});
     const ratings = type === 'entries' ? Object.values(record.ratings) : [];
     if (ratings.length > 0) summary.highestRating = Math.max(summary.highestRating ?? 0, ...ratings);

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SPACING } from '../../constants/layout';
 import { BackupReminder } from '../backup/BackupReminder';
+import { DraftReminder } from '../forms/DraftReminder';
 import { DayHeader } from './DayHeader';
 import { DayTimeline } from './DayTimeline';
 import { FloatingActions } from './FloatingActions';
@@ -27,6 +28,7 @@ export function DayScreen(): ReactElement {
     <View style={styles.header}>
       <WeekStrip {...day} week={week} summaries={summaries} />
       {!isError && <LogAgainChips suggestions={suggestions} isToday={isToday} />}
+      {!isError && <DraftReminder />}
       {isToday && !isError && <BackupReminder />}
       <TimelineHeading itemCount={items.length} />
     </View>
