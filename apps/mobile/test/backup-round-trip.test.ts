@@ -1,5 +1,5 @@
 import { getRecordId, parseBackup, RECORD_TYPES, serializeBackup } from '@catkin/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { simulateDiary } from '../../../dev/simulation/simulate-diary';
 import { TEN_YEAR_OPTIONS } from '../../../dev/simulation/simulation-options';
 import { readDiary } from '../src/db/read-diary';

@@ -9,7 +9,7 @@ export async function selectSettings(database: SqlDatabase): Promise<Settings> {
 
 export async function mergeSettings(database: SqlDatabase, settings: Partial<Settings>): Promise<void> {
   for (const [name, value] of Object.entries(settings)) {
-    if (value !== undefined) await upsertRow(database, 'settings', { name, json_value: JSON.stringify(value) });
+    if (value !== undefined) await upsertRow(database, 'settings', 'name', { name, json_value: JSON.stringify(value) });
   }
 }
 

@@ -13,7 +13,7 @@ export async function putRecord<Type extends RecordType>(
 ): Promise<void> {
   const { name, idColumn, toRow, child } = TABLES[type];
   const row = toRow(record);
-  await upsertRow(database, name, row);
+  await upsertRow(database, name, idColumn, row);
   if (!child) return;
   await database.runAsync(`DELETE FROM ${child.name} WHERE ${child.parentColumn} = ?`, [row[idColumn]]);
   await insertRows(database, child.name, child.toRows(record));

@@ -27,8 +27,13 @@ export async function insertRows(
   }
 }
 
-/** An update keeps the row's `rowid`, and so its position in insertion order. `INSERT OR REPLACE` would not. */
-export function upsertRow(database: SqlDatabase, tableName: string, row: Row): Promise<void> {
-  const assignments = Object.keys(row).map((column) => `${column} = excluded.${column}`);
-  return insertRows(database, tableName, [row], `ON CONFLICT DO UPDATE SET ${assignments.join()}`);
+/**
+ * An update keeps the row's `rowid`, and so its position in insertion order. `INSERT OR REPLACE` would not.
+ * It leaves `keyColumn` unassigned, since assigning a key makes SQLite visit every row that refers to it.
+ */
+export function upsertRow(database: SqlDatabase, tableName: string, keyColumn: string, row: Row): Promise<void> {
+  const assignments = Object.keys(row)
+    .filter((column) => column !== keyColumn)
+    .map((column) => `${column} = excluded.${column}`);
+  return insertRows(database, tableName, [row], `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join()}`);
 }
