@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
 import { Dialog } from '../../components/overlay/Dialog';
 import { setImportStep, useImportStore } from '../../store/import-store';
-import { ImportConfirmDialog } from './ImportConfirmDialog';
+import { ImportConfirmSheet } from './ImportConfirmSheet';
 import { ImportRefusedDialog } from './ImportRefusedDialog';
 import { ProgressDialog } from './ProgressDialog';
 import { useImportBackup } from './use-import-backup';
@@ -38,7 +38,7 @@ export function ImportBackupDialogs(): ReactElement | null {
       return <ImportRefusedDialog error={step.error} onChooseFile={chooseFile} onClose={closeDialog} />;
     case 'confirming':
       return (
-        <ImportConfirmDialog
+        <ImportConfirmSheet
           preview={step.preview}
           onConfirm={() => replaceDiary(step.preview)}
           onCancel={closeDialog}

@@ -59,8 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },

@@ -1,18 +1,21 @@
 import { getLocalDate, getLocalTime } from '@catkin/core';
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
+import { AppText } from '../../components/AppText';
+import { DialogActions } from '../../components/overlay/DialogActions';
+import { Sheet } from '../../components/overlay/Sheet';
 import { useTextContext } from '../../hooks/use-text-context';
 import type { ImportPreview } from '../../services/backup-service';
 import { DialogNote } from './DialogNote';
 import { RecordCountTable } from './RecordCountTable';
 
-interface ImportConfirmDialogProps {
+interface ImportConfirmSheetProps {
   preview: ImportPreview;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function ImportConfirmDialog({ preview, onConfirm, onCancel }: ImportConfirmDialogProps): ReactElement {
+/** A sheet rather than a dialog, so that its buttons stay visible while the counts scroll on a small phone. */
+export function ImportConfirmSheet({ preview, onConfirm, onCancel }: ImportConfirmSheetProps): ReactElement {
   const { t, formatter } = useTextContext();
   const { backup, currentCounts, futureRecordCount } = preview;
   const mode = Object.values(currentCounts).some((count) => count > 0) ? 'replace' : 'restore';
@@ -20,18 +23,23 @@ export function ImportConfirmDialog({ preview, onConfirm, onCancel }: ImportConf
   const time = formatter.formatTime(getLocalTime(backup.exportedAt));
 
   return (
-    <ConfirmDialog
+    <Sheet
       title={t(`backup.${mode}.title`)}
-      message={t(`backup.${mode}.message`, { date, time })}
-      confirmLabel={t(`backup.${mode}.confirm`)}
-      isDestructive={mode === 'replace'}
-      onConfirm={onConfirm}
-      onCancel={onCancel}
+      onClose={onCancel}
+      footer={
+        <DialogActions
+          confirmLabel={t(`backup.${mode}.confirm`)}
+          isDestructive={mode === 'replace'}
+          onConfirm={onConfirm}
+          onCancel={onCancel}
+        />
+      }
     >
-      <RecordCountTable preview={preview} />
+      <AppText color="onSurfaceVariant">{t(`backup.${mode}.message`, { date, time })}</AppText>
       {futureRecordCount > 0 && (
         <DialogNote icon="time-outline" text={t('backup.import.futureRecords', { count: futureRecordCount })} />
       )}
-    </ConfirmDialog>
+      <RecordCountTable preview={preview} />
+    </Sheet>
   );
 }
