@@ -2,7 +2,7 @@ export { ALLERGENS, getAllergenName, getSeasonRegion, getTypicalProfile } from '
 export * from './cross-reactions';
 export * from './custom-allergen';
 export * from './food-matching';
-export { getMedicationName, MEDICATIONS, type Brand } from './medications';
+export { getMedicationName, MEDICATIONS } from './medications';
 export * from './search-allergens';
 export * from './search-medications';
 export * from './season';
