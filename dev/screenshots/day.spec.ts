@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { defineScreenshots } from './capture';
 
+/** The chip after No symptoms. It is the last part of the screen to load. */
+const getFirstSuggestion = (page, t) => page.getByRole('button', { name: t('day.logAgain.chip', { name: '' }) }).nth(1);
+
 const pressRowMenu = (page, t) =>
   page
     .getByRole('button', { name: t('day.menu.open').split('{{')[0] })
@@ -8,7 +11,7 @@ const pressRowMenu = (page, t) =>
     .click();
 
 defineScreenshots('day', '/?scenario=demo', async ({ page, t, press, capture }) => {
-  await page.getByRole('button', { name: t('day.logAgain.noSymptoms') }).waitFor();
+  await getFirstSuggestion(page, t).waitFor();
   await capture('filled');
   await press(t('day.add.button'));
   await capture('add-sheet');
@@ -31,15 +34,12 @@ defineScreenshots('day', '/?scenario=demo', async ({ page, t, press, capture }) 
 });
 
 defineScreenshots('day-long-names', '/?scenario=long-names', async ({ page, t, press, capture }) => {
-  await page.getByRole('button', { name: t('day.logAgain.noSymptoms') }).waitFor();
+  await getFirstSuggestion(page, t).waitFor();
   await capture('top');
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 5000);
   await capture('bottom');
-  await page
-    .getByRole('button', { name: t('day.logAgain.chip', { name: '' }) })
-    .nth(1)
-    .click();
+  await getFirstSuggestion(page, t).click();
   await capture('logged');
   const addButton = await page.getByRole('button', { name: t('day.add.button') }).boundingBox();
   const toast = await page.getByRole('status').boundingBox();
