@@ -16,8 +16,8 @@ export interface Design extends Timeline {
   predictorCount: number;
 }
 
-export function listRows({ entryTimes }: Timeline): number[] {
-  return Array.from(entryTimes.keys());
+export function listRows({ entryHours }: Timeline): number[] {
+  return entryHours.map((_, row) => row);
 }
 
 export function createDesign(timeline: Timeline): Design {

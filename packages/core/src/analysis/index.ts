@@ -1,7 +1,6 @@
 export type { Interval } from '../statistics/interval';
 export type * from './analysis-types';
 export { analyzeDiary, analyzeDiaryInSteps } from './analyze-diary';
-export { getStrength } from './effect-size';
 export { getFindingDetail } from './finding-detail';
 export type * from './finding-types';
 export { getAnalysisLoadRange } from './load-range';
