@@ -34,37 +34,37 @@ function renderFinding({ sentence, evidence, isConsistent, detail, bars }: Findi
   </article>`;
 }
 
-function renderTable({ columns, rowGroups }: TableBlock): Markup {
+function renderTable({ title, columns, rows }: TableBlock): Markup {
   const classNames = columns.map(({ isNumeric, isWide }) => (isNumeric ? 'numeric' : isWide ? 'wide' : 'text'));
   const renderRow = ({ cells, isEmphasized }: TableRow): Markup =>
     html`<tr class="${isEmphasized ? 'emphasized' : ''}">
       ${cells.map((cell, index) => html`<td class="${classNames[index]}">${renderLines(cell)}</td>`)}
     </tr>`;
-  const renderGroupTitle = (title: string): Markup =>
-    html`<tr class="group">
-      <th colspan="${columns.length}" scope="rowgroup">${title}</th>
-    </tr>`;
+  const titleRow = title
+    ? html`<tr class="table-title">
+        <th colspan="${columns.length}">${title}</th>
+      </tr>`
+    : '';
 
   return html`<div class="table">
     <table>
       <thead>
+        ${titleRow}
         <tr>
-          ${columns.map(({ title }, index) => html`<th class="${classNames[index]}" scope="col">${title}</th>`)}
+          ${columns.map((column, index) => html`<th class="${classNames[index]}" scope="col">${column.title}</th>`)}
         </tr>
       </thead>
-      ${rowGroups.map(
-        ({ title, rows }) =>
-          html`<tbody>
-            ${title ? renderGroupTitle(title) : ''}${rows.map(renderRow)}
-          </tbody>`,
-      )}
+      <tbody>
+        ${rows.map(renderRow)}
+      </tbody>
     </table>
   </div>`;
 }
 
 function renderEvent({ time, title, detail }: DayBlock['events'][number]): Markup {
   return html`<li>
-    <span class="muted">${time}</span> <span><b>${title}</b> <span class="muted">${renderLines(detail)}</span></span>
+    <span class="muted">${time}</span>
+    <span><b>${title}</b> <span class="muted">${renderLines(detail && `· ${detail}`)}</span></span>
   </li>`;
 }
 

@@ -12,8 +12,8 @@ const BAR_WIDTH_SHARE = 0.72;
 const MAX_BAR_WIDTH = 24;
 /** Keeps a rating of 0 distinct from a day without a rating. */
 const MIN_BAR_HEIGHT = 1.5;
-/** A label closer than this to the right edge would be clipped. */
-const LABEL_WIDTH = 56;
+/** An upper estimate, to leave out an axis label that the right edge would clip. */
+const CHARACTER_WIDTH = 6;
 
 function getY(rating: number): number {
   return PLOT.top + PLOT.height * (1 - rating / MAX_RATING);
@@ -52,7 +52,7 @@ function renderBars({ ratings }: ChartBlock): Markup[] {
 function renderAxisLabels({ axisLabels, ratings }: ChartBlock): Markup[] {
   return axisLabels.flatMap(({ periodIndex, text }) => {
     const { x, width } = getBarBounds(periodIndex, ratings.length);
-    if (x > WIDTH - LABEL_WIDTH) return [];
+    if (x + text.length * CHARACTER_WIDTH > WIDTH) return [];
     const tickX = (x + width / 2).toFixed(1);
     return html`<line class="tick" x1="${tickX}" x2="${tickX}" y1="${getY(0)}" y2="${getY(0) + 3}" />
       <text x="${x.toFixed(1)}" y="${getY(0) + AXIS_HEIGHT - 3}">${text}</text>`;

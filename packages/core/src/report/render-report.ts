@@ -11,8 +11,10 @@ function renderSection({ title, description, blocks, footnote }: ReportSection):
   </section>`;
 }
 
-function renderKeyFigure({ value, label }: ReportDocument['keyFigures'][number]): Markup {
-  return html`<p class="card"><b>${value}</b> <span class="muted">${label}</span></p>`;
+function renderKeyFigure({ value, total = '', label }: ReportDocument['keyFigures'][number]): Markup {
+  return html`<p class="card">
+    <b>${value} <small>${total}</small></b> <span class="muted">${label}</span>
+  </p>`;
 }
 
 /** Returns one self-contained HTML file. Its content security policy forbids scripts and requests. */
@@ -27,22 +29,19 @@ export function renderReport(report: ReportDocument): string {
         ${renderStyles(report.palette)}
       </head>
       <body>
-        <div class="summary">
-          <header>
-            <div>
-              <p class="app-name">${report.appName}</p>
-              <h1>${report.title}</h1>
-            </div>
-            <div>
-              <p class="date-range">${report.dateRange}</p>
-              <p class="muted">${report.creationNote}</p>
-            </div>
-          </header>
-          <div class="figures">${report.keyFigures.map(renderKeyFigure)}</div>
-          <div class="disclaimer">${renderBlock(report.disclaimer)}</div>
-          ${report.summarySections.map(renderSection)}
-        </div>
-        ${report.detailSections.map(renderSection)}
+        <header>
+          <div>
+            <p class="app-name">${report.appName}</p>
+            <h1>${report.title}</h1>
+          </div>
+          <div>
+            <p class="date-range">${report.dateRange}</p>
+            <p class="muted">${report.creationNote}</p>
+          </div>
+        </header>
+        <div class="figures">${report.keyFigures.map(renderKeyFigure)}</div>
+        <div class="disclaimer">${renderBlock(report.disclaimer)}</div>
+        ${report.sections.map(renderSection)}
       </body>
     </html>`.source;
 }

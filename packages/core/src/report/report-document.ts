@@ -9,10 +9,9 @@ export interface ReportDocument {
   dateRange: string;
   creationNote: string;
   disclaimer: ParagraphBlock;
-  keyFigures: { value: string; label: string }[];
-  /** These share the first page with the key figures and the disclaimer. */
-  summarySections: ReportSection[];
-  detailSections: ReportSection[];
+  /** `total` follows `value` in small type: "of 90". */
+  keyFigures: { value: number; total?: string; label: string }[];
+  sections: ReportSection[];
 }
 
 /** CSS colours. */
@@ -59,9 +58,10 @@ export interface FindingBlock {
 
 export interface TableBlock {
   type: 'table';
+  /** Repeats with the column titles on every printed page. */
+  title?: string;
   columns: { title: string; isNumeric?: boolean; isWide?: boolean }[];
-  /** A group's title is a row of its own. */
-  rowGroups: { title?: string; rows: TableRow[] }[];
+  rows: TableRow[];
 }
 
 export interface TableRow {

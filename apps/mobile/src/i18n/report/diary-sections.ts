@@ -1,4 +1,12 @@
-import { getLocalDate, getLocalTime, getNote, getRating, listWorstDays, WORST_DAY_LOOKBACK_HOURS } from '@catkin/core';
+import {
+  getLocalDate,
+  getLocalTime,
+  getNote,
+  getRating,
+  listWorstDays,
+  MAX_RATING,
+  WORST_DAY_LOOKBACK_HOURS,
+} from '@catkin/core';
 import type { DayBlock, ReportSection, SymptomField, TimelineItem, WorstDay } from '@catkin/core';
 import { getRecordDetail, getRecordTitle, type TextContext } from '../record-text';
 
@@ -33,7 +41,7 @@ function createDayBlock(
     subtitle: context.formatter.formatTime(getLocalTime(entry.timestamp)),
     ratings: fields.flatMap(({ id, name }) => {
       const rating = getRating(entry, id);
-      return rating === undefined ? [] : { text: `${name} ${rating}`, rating };
+      return rating === undefined ? [] : { text: `${name} ${rating}/${MAX_RATING}`, rating };
     }),
     note: entry.note,
     events: precedingItems.slice(-MAX_EVENT_COUNT).map((item) => createEvent(context, item)),
@@ -69,6 +77,6 @@ export function createNotesSection(context: TextContext, items: TimelineItem[]):
   ];
   return {
     title: t('report.notes.title'),
-    blocks: rows.length > 0 ? [{ type: 'table', columns, rowGroups: [{ rows }] }] : [],
+    blocks: rows.length > 0 ? [{ type: 'table', columns, rows }] : [],
   };
 }

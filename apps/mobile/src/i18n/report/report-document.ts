@@ -11,8 +11,8 @@ import { THEMES } from '../../constants/colors';
 import type { TextContext } from '../record-text';
 import { createChartSection } from './chart-section';
 import { createNotesSection, createWorstDaysSection } from './diary-sections';
-import { createFindingSections } from './finding-sections';
-import { createMedicationSections } from './medication-sections';
+import { createFindingSection } from './finding-section';
+import { createMedicationSection } from './medication-section';
 import type { ReportData } from './report-data';
 import { createMedicationTableSection, createTriggerTableSection } from './table-sections';
 
@@ -30,11 +30,12 @@ function listKeyFigures(
   return [
     {
       label: t('report.figures.loggedDays'),
-      value: t('report.share', { part: loggedDayCount, total: countDays(range) }),
+      value: loggedDayCount,
+      total: t('report.figures.total', { total: countDays(range) }),
     },
-    { label: t('report.figures.entries'), value: String(records.entries.length) },
-    { label: t('report.figures.severeDays'), value: String(collectDates(severeEntries).size) },
-    { label: t('report.figures.medicationDays'), value: String(collectDates(records.intakes).size) },
+    { label: t('report.figures.entries'), value: records.entries.length },
+    { label: t('report.figures.severeDays'), value: collectDates(severeEntries).size },
+    { label: t('report.figures.medicationDays'), value: collectDates(records.intakes).size },
   ];
 }
 
@@ -55,8 +56,6 @@ export function createReportDocument(context: TextContext, data: ReportData): Re
   const items = listTimelineItems(data.records);
   const { consistent, uncertain } = listTriggerFindings(data.analysis);
   const findings = [...consistent, ...uncertain];
-  const findingSections = createFindingSections(context, data, findings);
-  const medicationSections = createMedicationSections(context, data);
 
   return {
     language: formatter.language,
@@ -67,10 +66,10 @@ export function createReportDocument(context: TextContext, data: ReportData): Re
     creationNote: t('report.created', { date: formatter.formatDate(data.creationDate, 'dayMonthYear') }),
     disclaimer: { type: 'paragraph', heading: t('common.disclaimer'), text: t('report.disclaimer') },
     keyFigures: listKeyFigures(context, data, items),
-    summarySections: [findingSections.firstPage, medicationSections.firstPage],
-    detailSections: [
-      findingSections.continuation,
-      medicationSections.continuation,
+    sections: [
+      // The short medication table comes first, so that no number of findings pushes it off the first page.
+      createMedicationSection(context, data),
+      createFindingSection(context, data, findings),
       createChartSection(context, data, consistent),
       createWorstDaysSection(context, items, data.symptomFields),
       createTriggerTableSection(context, data),

@@ -13,14 +13,7 @@ import { formatMean } from '../statistics-text';
 import { getFieldName, type ReportData } from './report-data';
 
 /** The app's table scrolls sideways. A page has room for these, beside the paired counts and means. */
-const PRINTED_COLUMN_IDS: ColumnId[] = [
-  'cohensD',
-  'cohensDInterval',
-  'pValue',
-  'oddsRatio',
-  'bestWindow',
-  'correctedPValue',
-];
+const PRINTED_COLUMN_IDS: ColumnId[] = ['cohensD', 'cohensDInterval', 'pValue', 'oddsRatio', 'correctedPValue'];
 
 function selectPrintedColumns<Pair>(columns: Column<Pair>[]): Column<Pair>[] {
   return PRINTED_COLUMN_IDS.flatMap((printedId) => columns.filter(({ id }) => id === printedId));
@@ -63,8 +56,29 @@ function describeUntestedAllergens(
   return `${t('report.table.untested')} ${[...untestedIds].map(catalog.getAllergenName).join(', ')}`;
 }
 
-export function createTriggerTableSection(context: TextContext, data: ReportData): ReportSection {
+function createTriggerTable(context: TextContext, symptomName: string, pairs: TriggerPair[]): TableBlock {
   const { t, catalog } = context;
+  return {
+    type: 'table',
+    title: symptomName,
+    columns: [
+      { title: t('analysis.columns.allergen') },
+      ...listValueColumns(context, TRIGGER_COLUMNS),
+      { title: t('analysis.columns.evidence') },
+    ],
+    rows: pairs.map((pair) => ({
+      cells: [
+        catalog.getAllergenName(pair.allergenId),
+        ...listValueCells(context, TRIGGER_COLUMNS, pair),
+        getTriggerFinding(pair) ? getEvidenceLabel(context, pair) : '',
+      ],
+      isEmphasized: pair.evidence === 'robust',
+    })),
+  };
+}
+
+export function createTriggerTableSection(context: TextContext, data: ReportData): ReportSection {
+  const { t } = context;
   const title = t('report.table.title');
   const pairs = data.analysis.triggers
     .filter(({ comparison }) => comparison.isSufficient)
@@ -72,28 +86,17 @@ export function createTriggerTableSection(context: TextContext, data: ReportData
   const footnote = describeUntestedAllergens(context, data, pairs);
   if (pairs.length === 0) return { title, blocks: footnote ? [{ type: 'paragraph', text: footnote }] : [] };
 
-  const rowGroups = data.analysis.fieldIds.map((fieldId) => ({
-    title: getFieldName(data, fieldId),
-    rows: pairs
-      .filter((pair) => pair.fieldId === fieldId)
-      .map((pair) => ({
-        cells: [
-          catalog.getAllergenName(pair.allergenId),
-          ...listValueCells(context, TRIGGER_COLUMNS, pair),
-          getTriggerFinding(pair) ? getEvidenceLabel(context, pair) : '',
-        ],
-        isEmphasized: pair.evidence === 'robust',
-      })),
-  }));
-  const columns = [
-    { title: t('analysis.columns.allergen') },
-    ...listValueColumns(context, TRIGGER_COLUMNS),
-    { title: t('analysis.columns.evidence') },
-  ];
+  const tables = data.analysis.fieldIds.map((fieldId) =>
+    createTriggerTable(
+      context,
+      getFieldName(data, fieldId),
+      pairs.filter((pair) => pair.fieldId === fieldId),
+    ),
+  );
   return {
     title,
     description: `${getMultipleTestingNote(context, pairs.length)} ${t('report.table.description')}`,
-    blocks: [{ type: 'table', columns, rowGroups: rowGroups.filter(({ rows }) => rows.length > 0) }],
+    blocks: tables.filter(({ rows }) => rows.length > 0),
     footnote,
   };
 }
@@ -105,20 +108,25 @@ export function createMedicationTableSection(
   findings: TriggerFinding[],
 ): ReportSection {
   const { t, catalog } = context;
-  const rowGroups = findings
-    .map(({ pair: { allergenId, fieldId } }) => ({
-      title: `${getFieldName(data, fieldId)} · ${catalog.getAllergenName(allergenId)}`,
-      rows: data.analysis.medications
-        .filter((pair) => pair.allergenId === allergenId && pair.fieldId === fieldId && pair.comparison.isSufficient)
-        .map((pair) => ({
-          cells: [catalog.getMedicationName(pair.medicationId), ...listValueCells(context, MEDICATION_COLUMNS, pair)],
-        })),
-    }))
-    .filter(({ rows }) => rows.length > 0);
-  const columns = [{ title: t('analysis.columns.medication') }, ...listValueColumns(context, MEDICATION_COLUMNS)];
+  const rows = findings.flatMap(({ pair: { allergenId, fieldId } }) =>
+    data.analysis.medications
+      .filter((pair) => pair.allergenId === allergenId && pair.fieldId === fieldId && pair.comparison.isSufficient)
+      .map((pair) => ({
+        cells: [
+          `${getFieldName(data, fieldId)} · ${catalog.getAllergenName(allergenId)}`,
+          catalog.getMedicationName(pair.medicationId),
+          ...listValueCells(context, MEDICATION_COLUMNS, pair),
+        ],
+      })),
+  );
+  const columns = [
+    { title: `${t('analysis.columns.symptom')} · ${t('analysis.columns.allergen')}` },
+    { title: t('analysis.columns.medication') },
+    ...listValueColumns(context, MEDICATION_COLUMNS),
+  ];
   return {
     title: t('report.table.medicationTitle'),
     description: t('report.table.medicationDescription'),
-    blocks: rowGroups.length > 0 ? [{ type: 'table', columns, rowGroups }] : [],
+    blocks: rows.length > 0 ? [{ type: 'table', columns, rows }] : [],
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
+import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SIZE, SPACING } from '../../constants/layout';
 import type { ShareRequest } from '../../services/report-service';
@@ -26,7 +27,16 @@ export function ShareFooter({ task, request }: { task: ShareTask; request: Share
   }
   return (
     <View style={styles.action}>
-      {state.status === 'failed' && <FieldError message={t('report.screen.failed')} />}
+      {state.status === 'failed' ? (
+        <FieldError message={t('report.screen.failed')} />
+      ) : (
+        <View style={styles.warning}>
+          <Icon name="lock-open-outline" size={18} color="onSurfaceVariant" />
+          <AppText variant="detail" color="onSurfaceVariant" isCompact>
+            {t('report.screen.notEncrypted')}
+          </AppText>
+        </View>
+      )}
       <Button
         icon="share-outline"
         label={t(`report.screen.formats.${request.format}.action`)}
@@ -39,5 +49,6 @@ export function ShareFooter({ task, request }: { task: ShareTask; request: Share
 const styles = StyleSheet.create({
   progressRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, minHeight: SIZE.button },
   progress: { flex: 1, gap: SPACING.sm },
-  action: { gap: SPACING.sm },
+  action: { gap: SPACING.md },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -1,10 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { RangeChip } from '../../components/calendar/RangeChip';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { QueryResult } from '../../components/QueryResult';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -64,10 +61,6 @@ export function ShareScreen(): ReactElement {
                 onToggleNotes={createChangeHandler<boolean>(setIncludesNotes)}
               />
               <FormatPicker value={format} onChange={createChangeHandler<ShareFormat>(setFormat)} />
-              <Card variant="tinted" style={styles.warning}>
-                <Icon name="lock-open-outline" size={20} color="primary" />
-                <AppText variant="detail">{t('report.screen.notEncrypted')}</AppText>
-              </Card>
             </>
           )
         }
@@ -78,5 +71,4 @@ export function ShareScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   range: { flexDirection: 'row', marginBottom: -SPACING.sm },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

@@ -5,8 +5,6 @@ import type { TextContext } from '../record-text';
 import { formatMean } from '../statistics-text';
 import { getFieldName, type ReportData } from './report-data';
 
-const FIRST_PAGE_FINDING_COUNT = 5;
-
 function createFindingBlock(context: TextContext, data: ReportData, finding: TriggerFinding): FindingBlock {
   const { t } = context;
   const createBar = (label: string, { mean, count }: GroupSummary): FindingBlock['bars'][number] => ({
@@ -38,20 +36,13 @@ function explainMissingFindings({ t }: TextContext, { analysis }: ReportData): P
   return { type: 'paragraph', heading: t('report.findings.untested'), text };
 }
 
-/** Returns the section of the first page, and one for the findings that do not fit there. */
-export function createFindingSections(
+export function createFindingSection(
   context: TextContext,
   data: ReportData,
   findings: TriggerFinding[],
-): { firstPage: ReportSection; continuation: ReportSection } {
-  const { t } = context;
+): ReportSection {
+  const title = context.t('report.findings.title');
+  if (findings.length === 0) return { title, blocks: [explainMissingFindings(context, data)] };
   const blocks = findings.map((finding) => createFindingBlock(context, data, finding));
-  const laterBlocks = blocks.slice(FIRST_PAGE_FINDING_COUNT);
-  const title = t('report.findings.title');
-  const firstPage: ReportSection =
-    blocks.length === 0
-      ? { title, blocks: [explainMissingFindings(context, data)] }
-      : { title, description: t('report.findings.description'), blocks: blocks.slice(0, FIRST_PAGE_FINDING_COUNT) };
-  if (laterBlocks.length > 0) firstPage.footnote = t('report.findings.more', { count: laterBlocks.length });
-  return { firstPage, continuation: { title: t('report.findings.continued'), blocks: laterBlocks } };
+  return { title, description: context.t('report.findings.description'), blocks };
 }

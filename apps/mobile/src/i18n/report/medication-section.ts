@@ -3,8 +3,6 @@ import type { TextContext } from '../record-text';
 import { MISSING_VALUE } from '../statistics-text';
 import type { ReportData } from './report-data';
 
-const FIRST_PAGE_MEDICATION_COUNT = 5;
-
 function createUseTable({ t, formatter, catalog }: TextContext, uses: MedicationUse[]): TableBlock {
   const rows = uses.map(({ medicationId, usualDose, intakeCount, dayCount, lastDate }) => ({
     cells: [
@@ -24,31 +22,18 @@ function createUseTable({ t, formatter, catalog }: TextContext, uses: Medication
       { title: t('report.medication.days'), isNumeric: true },
       { title: t('report.medication.last'), isNumeric: true },
     ],
-    rowGroups: [{ rows }],
+    rows,
   };
 }
 
-/** Returns the section of the first page, and one for the medications that do not fit there. */
-export function createMedicationSections(
-  context: TextContext,
-  { records }: ReportData,
-): { firstPage: ReportSection; continuation: ReportSection } {
-  const { t } = context;
+export function createMedicationSection(context: TextContext, { records }: ReportData): ReportSection {
   const uses = summarizeMedicationUse(records.intakes);
-  const laterUses = uses.slice(FIRST_PAGE_MEDICATION_COUNT);
   return {
-    firstPage: {
-      title: t('report.medication.title'),
-      blocks: [
-        uses.length === 0
-          ? { type: 'paragraph', text: t('report.medication.none') }
-          : createUseTable(context, uses.slice(0, FIRST_PAGE_MEDICATION_COUNT)),
-      ],
-      footnote: laterUses.length > 0 ? t('report.medication.more', { count: laterUses.length }) : undefined,
-    },
-    continuation: {
-      title: t('report.medication.continued'),
-      blocks: laterUses.length > 0 ? [createUseTable(context, laterUses)] : [],
-    },
+    title: context.t('report.medication.title'),
+    blocks: [
+      uses.length > 0
+        ? createUseTable(context, uses)
+        : { type: 'paragraph', text: context.t('report.medication.none') },
+    ],
   };
 }
