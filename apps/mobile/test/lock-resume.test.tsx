@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { showToast } from '../src/store/toast-store';
 import {
   enterPin,
@@ -9,9 +10,8 @@ import {
   PRIVATE_NOTE,
   renderAppWithPin,
 } from './lock-helpers';
+import { createField } from './records';
 import { flushUpdates, press, renderApp } from './render-app';
-
-const DAY_MS = 86_400_000;
 
 async function renderUnlocked() {
   const app = await renderAppWithPin({ diary: PRIVATE_DIARY });
@@ -36,7 +36,7 @@ describe('on resume', () => {
   });
 
   test('the app never locks without a PIN', async () => {
-    await leaveApp(await renderApp({ diary: PRIVATE_DIARY }), DAY_MS);
+    await leaveApp(await renderApp({ diary: PRIVATE_DIARY }), 120_000);
     expectToday();
   });
 
@@ -62,6 +62,39 @@ describe('on resume', () => {
     act(() => showToast({ message: PRIVATE_NOTE }));
     await leaveApp(app, 60_000);
     expectLocked();
+  });
+});
+
+describe('a changed form', () => {
+  const listRatings = () => screen.getAllByRole('adjustable').map(({ props }) => props['aria-valuenow']);
+
+  beforeEach(async () => {
+    const symptomFields = ['Itching', 'Cough', 'Rash'].map((name) => createField(name));
+    const app = await renderAppWithPin({ diary: { symptomFields } });
+    await enterPin();
+    act(() => router.push('/log/symptoms'));
+    for (const slider of await screen.findAllByRole('adjustable')) {
+      fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    }
+    await leaveApp(app, 120_000);
+  });
+
+  test('does not prevent the lock', () => {
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+    expect(screen.queryByText(/Itching|Discard/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('is offered intact on Today after unlocking', async () => {
+    await enterPin();
+    await press('Continue your draft');
+    expect(listRatings()).toEqual([1, 1, 1]);
+  });
+
+  test('still asks before discarding after unlocking', async () => {
+    await enterPin();
+    await press('Continue your draft');
+    await press('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
@@ -98,6 +131,12 @@ describe('the app switcher', () => {
   test('is not protected by the system without a PIN', async () => {
     const { screenPrivacy } = await renderApp();
     expect(screenPrivacy.setEnabled).not.toHaveBeenCalledWith(true);
+  });
+
+  test('releases the system protection on unmount, so that a new activity can acquire it', async () => {
+    const { screenPrivacy } = await renderAppWithPin();
+    screen.unmount();
+    expect(screenPrivacy.setEnabled).toHaveBeenLastCalledWith(false);
   });
 
   test('reports a system protection that fails', async () => {

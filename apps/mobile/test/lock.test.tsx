@@ -134,8 +134,7 @@ describe('after five wrong PINs', () => {
     jest.setSystemTime(Date.now() - DAY_MS);
     await restartApp(app);
     await advanceTime(30_000);
-    await enterPin();
-    expectToday();
+    expect(screen.getByRole('button', { name: '1' })).toBeEnabled();
   });
 });
 

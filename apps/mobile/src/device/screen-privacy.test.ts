@@ -15,7 +15,8 @@ const EXPECTED_CALLS = Platform.select({
   android: { enable: 'preventScreenCaptureAsync', disable: 'allowScreenCaptureAsync' },
 });
 
-const listCalledFunctions = () => Object.keys(ScreenCapture).filter((name) => ScreenCapture[name].mock?.calls.length);
+const listCalledFunctions = () =>
+  Object.entries(ScreenCapture).flatMap(([name, { mock }]) => (mock?.calls.length ? [name] : []));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../../components/brand/AppMark';
@@ -16,12 +16,15 @@ export function PrivacyCover({ isCovered, children }: { isCovered: boolean; chil
   const { t } = useTranslation();
   const { screenPrivacy } = useDependencies();
   const { pinEnabled } = useReferenceData().settings;
+  const reportFailure = useEffectEvent(() => showToast({ message: t('lock.coverFailed'), isError: true }));
 
   useEffect(() => {
-    screenPrivacy.setEnabled(pinEnabled).catch(() => {
-      if (pinEnabled) showToast({ message: t('lock.coverFailed'), isError: true });
-    });
-  }, [screenPrivacy, pinEnabled, t]);
+    if (!pinEnabled) return;
+    screenPrivacy.setEnabled(true).catch(() => reportFailure());
+    // The library ignores a repeated enable, so a recreated Android activity is protected only after this disable,
+    // which rejects when the old activity is already gone.
+    return () => void screenPrivacy.setEnabled(false).catch(() => {});
+  }, [screenPrivacy, pinEnabled]);
 
   return (
     <>

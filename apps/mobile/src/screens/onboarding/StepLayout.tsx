@@ -26,6 +26,8 @@ interface StepLayoutProps extends StepProps {
   nextLabel: string;
   isNextDisabled?: boolean;
   onSkip?: () => void;
+  /** Pinned above the main button, so that it needs no scrolling on a small phone. */
+  secondaryAction?: ReactNode;
   children?: ReactNode;
 }
 
@@ -35,8 +37,8 @@ export function StepLayout({ onNext, onBack, onSkip, ...props }: StepLayoutProps
   const isShortWindow = useIsShortWindow();
   useBackPress(onBack);
 
-  const header = (onBack || !isShortWindow) && (
-    <View style={styles.header}>
+  const header = (
+    <View style={[styles.header, isShortWindow && styles.compactHeader]}>
       {onBack && <IconButton icon="chevron-back" label={t('common.actions.back')} onPress={() => onBack()} />}
       {onSkip && <Button variant="text" label={t('onboarding.skip')} onPress={() => onSkip()} />}
     </View>
@@ -44,6 +46,7 @@ export function StepLayout({ onNext, onBack, onSkip, ...props }: StepLayoutProps
   const footer = (
     <>
       <StepDots stepIndex={props.stepIndex} stepCount={props.stepCount} />
+      {props.secondaryAction}
       <Button label={props.nextLabel} disabled={props.isNextDisabled} onPress={() => onNext()} />
     </>
   );
@@ -74,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.addButton,
     paddingHorizontal: SPACING.gutter,
   },
+  compactHeader: { minHeight: SPACING.md, paddingVertical: SPACING.xs },
   // The panel takes the height that the step's content leaves.
   panel: {
     flexGrow: 1,

@@ -35,6 +35,7 @@ export function SymptomsStep(stepProps: StepProps): ReactElement {
       nextLabel={t('onboarding.symptoms.start')}
       isNextDisabled={fieldNames.length === 0 || isNameTooLong}
       onNext={() => startDiary(fieldNames)}
+      secondaryAction={<RestoreBackupButton />}
       onSkip={() => startDiary([])}
     >
       <ChipGroup style={styles.chips}>
@@ -56,7 +57,6 @@ export function SymptomsStep(stepProps: StepProps): ReactElement {
         enterKeyHint="done"
         error={isNameTooLong ? t('onboarding.symptoms.nameTooLong', { maxLength: LIMITS.fieldNameLength }) : undefined}
       />
-      <RestoreBackupButton />
     </StepLayout>
   );
 }
