@@ -13,7 +13,7 @@ async function scrollToEnd(page) {
 }
 
 const waitForResult = (page, t) =>
-  page.getByRole('button', { name: t('analysis.filters.allAllergens'), disabled: false }).waitFor();
+  page.getByRole('button', { name: t('analysis.filters.noAllergenFilter'), disabled: false }).waitFor();
 
 async function captureLevels({ page, t, press, capture }) {
   await capture('simple');
@@ -34,8 +34,8 @@ async function captureLevels({ page, t, press, capture }) {
   await capture('scientific-end');
 }
 
-async function captureFinding({ page, t, capture }) {
-  await page.getByText(t('analysis.finding.days.title')).waitFor();
+async function captureFinding({ page, t, capture }, daysPerPeriod = 1) {
+  await page.getByText(t('analysis.finding.timeline.subtitle', { count: daysPerPeriod })).waitFor();
   await capture('top');
   await scrollList(page, 0, 520);
   await capture('scrolled');
@@ -57,13 +57,17 @@ for (const scenario of ['demo', 'long-names', 'first-week']) {
 }
 
 defineScreenshots('analysis-sheet', '/analysis?scenario=demo', async ({ page, t, press, capture }) => {
-  await press(t('analysis.filters.allAllergens'));
+  await press(t('analysis.filters.noAllergenFilter'));
   await capture('filter');
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
   await capture('filtered');
   await press(t('analysis.levels.scientific'), 'radio');
   await press(t('analysis.guide.title'));
   await capture('guide');
+  await press(t('common.actions.close'));
+  await scrollList(page, 2000, 0);
+  await press(t('analysis.levels.detailed'), 'radio');
+  await capture('after-table');
 });
 
 defineScreenshots('analysis-empty', '/analysis?scenario=empty', async ({ page, t, capture }) => {
@@ -80,8 +84,10 @@ for (const fault of ['loading', 'read']) {
 const FINDINGS = {
   consistent: 'scenario=demo&allergenId=cat&fieldId=itching',
   shared: 'scenario=demo&allergenId=milk&fieldId=bloating',
-  none: 'scenario=demo&allergenId=egg&fieldId=headache',
-  insufficient: 'scenario=first-week&allergenId=wheat&fieldId=bloating',
+  uncertain: 'scenario=demo&allergenId=oat&fieldId=itching',
+  lower: 'scenario=demo&allergenId=egg&fieldId=headache',
+  none: 'scenario=demo&allergenId=banana&fieldId=sneezing',
+  insufficient: 'scenario=first-week&allergenId=egg&fieldId=bloating',
   'long-names': 'scenario=long-names&allergenId=long-name-allergen&fieldId=itching',
 };
 
@@ -98,5 +104,5 @@ defineScreenshots('finding-ten-years', '/analysis?scenario=ten-years', async (wa
   await press(t('common.range.lastDays', { dayCount: 90 }));
   await press(t('common.range.all'), 'radio');
   await page.getByRole('button', { name: 'Itching' }).first().click();
-  await captureFinding(walk);
+  await captureFinding(walk, 30);
 });

@@ -1,6 +1,7 @@
 import { ALLERGENS } from '@catkin/core';
 import { screen, within } from '@testing-library/react-native';
 import {
+  addEveningRatings,
   createDailyDiary,
   createDays,
   createDiary,
@@ -184,6 +185,17 @@ describe('Scientific', () => {
   test('marks the odds ratio of separated groups as not estimable', async () => {
     await openAnalysis(DIARIES.strong, { level: 'Scientific' });
     expect(screen.getByLabelText('Adjusted OR: not estimable')).toBeOnTheScreen();
+  });
+
+  test('does not clear an allergen that a consistent pattern also names', async () => {
+    const [early, late] = [0, 8].map((onsetH) => createCustomAllergen(`Onset ${onsetH}`, { onsetH }));
+    const exposedDays = createDays(LOW_RATINGS, { allergenIds: [early.id, late.id] });
+    const diary = createDiary(
+      addEveningRatings(exposedDays, HIGH_RATINGS),
+      addEveningRatings(createDays(LOW_RATINGS), LOW_RATINGS),
+    );
+    await openAnalysis({ ...diary, customAllergens: [early, late] }, { level: 'Scientific' });
+    expect(screen.getByLabelText('Evidence: Can’t be told apart from Onset 8')).toBeOnTheScreen();
   });
 
   test('warns about multiple testing', async () => {

@@ -1,5 +1,5 @@
 import type { Comparison, Evidence, MedicationPair, OddsRatio, TriggerPair } from '@catkin/core';
-import { getEvidenceLabel } from './analysis-text';
+import { getTableEvidenceLabel } from './analysis-text';
 import type { en } from './locales/en';
 import type { TextContext } from './record-text';
 import {
@@ -77,7 +77,15 @@ export const TRIGGER_COLUMNS: Column<TriggerPair>[] = [
     getSortValue: ({ bestWindow }) => bestWindow && bestWindow.startHours + bestWindow.endHours,
   },
   createNumberColumn<TriggerPair>('correctedPValue', ({ correctedPValue }) => correctedPValue, formatPValue),
-  { id: 'evidence', formatCell: getEvidenceLabel, getSortValue: getEvidenceRank },
 ];
+
+/** `triggers` is the whole analysis, since one pair's label can refer to another. */
+export function createEvidenceColumn(triggers: TriggerPair[]): Column<TriggerPair> {
+  return {
+    id: 'evidence',
+    formatCell: (context, pair) => getTableEvidenceLabel(context, pair, triggers),
+    getSortValue: getEvidenceRank,
+  };
+}
 
 export const MEDICATION_COLUMNS: Column<MedicationPair>[] = listComparisonColumns('treatedCount', 'untreatedCount');

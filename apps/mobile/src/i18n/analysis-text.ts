@@ -49,10 +49,28 @@ export function formatDelay(context: TextContext, { startHours, endHours }: Time
   return context.t('analysis.delay.later', { start, end });
 }
 
+/** Returns the robust pair whose finding also names the allergen of `pair`, as in "milk or lactose". */
+export function findSharedPattern(triggers: TriggerPair[], pair: TriggerPair): TriggerPair | undefined {
+  if (pair.evidence === 'robust') return undefined;
+  return triggers.find(
+    ({ fieldId, inseparableAllergenIds }) =>
+      fieldId === pair.fieldId && inseparableAllergenIds.includes(pair.allergenId),
+  );
+}
+
 /** A pair with lower ratings has the evidence level `none`, but "No clear link" would contradict its sentence. */
 export function getEvidenceLabel({ t }: TextContext, pair: TriggerPair): string {
   const isLower = getTriggerFinding(pair)?.section === 'lower';
   return isLower ? t('analysis.sections.lower') : t(`analysis.evidence.${pair.evidence}`);
+}
+
+/** For a list of all `triggers`, which must not clear an allergen that another's consistent pattern names. */
+export function getTableEvidenceLabel(context: TextContext, pair: TriggerPair, triggers: TriggerPair[]): string {
+  const robustPair = findSharedPattern(triggers, pair);
+  if (robustPair === undefined) return getEvidenceLabel(context, pair);
+  return context.t('analysis.evidence.inseparable', {
+    allergen: context.catalog.getAllergenName(robustPair.allergenId),
+  });
 }
 
 function getMedicationTemplate({ t }: TextContext, { outcome, strength }: MedicationFinding): string {

@@ -15,8 +15,8 @@ export interface ChangeColumn {
   isHighlighted: boolean;
 }
 
-const PLOT_HEIGHT = 76;
-/** The plot spans at least this many rating points, so that a tiny change does not fill it. */
+const MAX_PLOT_HEIGHT = 76;
+/** The full height stands for at least this many rating points, so that a tiny change looks tiny. */
 const MIN_SPAN = 2;
 
 /** Columns above and below a zero line. */
@@ -25,8 +25,9 @@ export function ChangeColumns({ columns }: { columns: ChangeColumn[] }): ReactEl
   const { colors } = useTheme();
   const changes = columns.map(({ change }) => change ?? 0);
   const lowest = Math.min(0, ...changes);
-  const scale = PLOT_HEIGHT / Math.max(MIN_SPAN, Math.max(0, ...changes) - lowest);
-  const zeroY = PLOT_HEIGHT + lowest * scale;
+  const highest = Math.max(0, ...changes);
+  const scale = MAX_PLOT_HEIGHT / Math.max(MIN_SPAN, highest - lowest);
+  const zeroY = highest * scale;
   const getTop = (change: number): number => zeroY - Math.max(0, change) * scale;
   const description = columns
     .map(({ label, change }) => {
@@ -42,7 +43,7 @@ export function ChangeColumns({ columns }: { columns: ChangeColumn[] }): ReactEl
           <AppText variant="detail" weight="semibold" isCentered isCompact style={{ top: getTop(changes[index]) }}>
             {formatChange(context, change)}
           </AppText>
-          <Svg width="100%" height={PLOT_HEIGHT + 1}>
+          <Svg width="100%" height={(highest - lowest) * scale + 1}>
             <Line x1="0" x2="100%" y1={zeroY + 0.5} y2={zeroY + 0.5} stroke={colors.divider} />
             <Rect
               x="18%"

@@ -32,6 +32,7 @@ export function AnalysisControls({ analysis, filter }: { analysis?: Analysis; fi
         <FilterChip
           title={t('analysis.filters.allergen')}
           allLabel={t('analysis.filters.allAllergens')}
+          placeholder={t('analysis.filters.noAllergenFilter')}
           ids={analysis?.allergenIds ?? []}
           selectedId={filter.allergenId}
           getName={catalog.getAllergenName}
@@ -41,6 +42,7 @@ export function AnalysisControls({ analysis, filter }: { analysis?: Analysis; fi
           <FilterChip
             title={t('analysis.filters.medication')}
             allLabel={t('analysis.filters.allMedications')}
+            placeholder={t('analysis.filters.noMedicationFilter')}
             ids={analysis?.medicationIds ?? []}
             selectedId={filter.medicationId}
             getName={catalog.getMedicationName}

@@ -6,13 +6,23 @@ interface FilterChipProps {
   title: string;
   /** The label of the option that removes the filter. */
   allLabel: string;
+  /** The chip's label without a filter. It is shorter than `allLabel` where that would not fit a small phone. */
+  placeholder: string;
   ids: string[];
   selectedId?: string;
   getName: (id: string) => string;
   onChange: (id?: string) => void;
 }
 
-export function FilterChip({ title, allLabel, ids, selectedId, getName, onChange }: FilterChipProps): ReactElement {
+export function FilterChip({
+  title,
+  allLabel,
+  placeholder,
+  ids,
+  selectedId,
+  getName,
+  onChange,
+}: FilterChipProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const options = ids
     .map((id) => ({ value: id, label: getName(id) }))
@@ -20,7 +30,7 @@ export function FilterChip({ title, allLabel, ids, selectedId, getName, onChange
   return (
     <>
       <Chip
-        label={selectedId === undefined ? allLabel : getName(selectedId)}
+        label={selectedId === undefined ? placeholder : getName(selectedId)}
         accessibilityHint={title}
         trailingIcon="chevron-down"
         isSelected={selectedId !== undefined}

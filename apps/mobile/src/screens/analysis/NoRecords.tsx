@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RECORD_ICONS } from '../../components/icon-names';
+import { SPACING } from '../../constants/layout';
 import { useTextContext } from '../../hooks/use-text-context';
 import { getMinimumMessage } from '../../i18n/analysis-text';
 
@@ -21,10 +23,12 @@ export function NoRecords({ missingRecords }: { missingRecords: MissingRecords }
       title={t(`analysis.empty.${missingRecords}.title`)}
       message={t(`analysis.empty.${missingRecords}.message`)}
     >
-      <Button label={t('analysis.empty.action')} onPress={() => router.navigate('/')} />
-      <AppText variant="detail" color="onSurfaceVariant" isCentered>
+      <AppText variant="detail" weight="semibold" color="onSurfaceVariant" isCentered style={styles.minimum}>
         {getMinimumMessage(context)}
       </AppText>
+      <Button label={t('analysis.empty.action')} onPress={() => router.navigate('/')} />
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ minimum: { marginBottom: SPACING.md } });

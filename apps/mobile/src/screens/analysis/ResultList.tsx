@@ -30,6 +30,7 @@ export function ResultList({ header, rows, table }: ResultListProps): ReactEleme
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
+        scrollEnabled={table !== undefined}
         bounces={false}
         overScrollMode="never"
         scrollEventThrottle={1}

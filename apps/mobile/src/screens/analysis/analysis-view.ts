@@ -1,4 +1,4 @@
-import type { Analysis, MedicationPair, TriggerPair } from '@catkin/core';
+import { MIN_GROUP_SIZE, type Analysis, type MedicationPair, type TriggerPair } from '@catkin/core';
 import type { ReactElement } from 'react';
 import { getEvidenceRank, type ComparedPair } from '../../i18n/analysis-columns';
 import type { TextContext } from '../../i18n/record-text';
@@ -68,7 +68,12 @@ export function listMedicationPairs({ result, filter }: AnalysisView): Medicatio
     );
 }
 
-/** Returns the size of the smaller group: the 3 of "3 of 5". */
-export function getSmallerGroupCount({ comparison }: Pick<ComparedPair, 'comparison'>): number {
-  return Math.min(comparison.test.count, comparison.control.count);
+/** Whether an insufficient pair's progress refers to its test group, which `DataGap.limitingGroup` also puts first. */
+export function lacksTestEntries({ comparison }: ComparedPair): boolean {
+  return comparison.test.count < MIN_GROUP_SIZE;
+}
+
+/** Returns the 3 of "3 of 5" for an insufficient pair. */
+export function getProgressCount(pair: ComparedPair): number {
+  return (lacksTestEntries(pair) ? pair.comparison.test : pair.comparison.control).count;
 }

@@ -1,8 +1,8 @@
 import { getTriggerFinding, type Analysis, type TriggerPair } from '@catkin/core';
-import { formatGroupProgress, getMinimumMessage, getTriggerCaveat } from '../../i18n/analysis-text';
+import { findSharedPattern, formatGroupProgress, getMinimumMessage, getTriggerCaveat } from '../../i18n/analysis-text';
 import type { TextContext } from '../../i18n/record-text';
 import { createNameList, joinSegments } from '../../i18n/text-segments';
-import { getSmallerGroupCount } from '../analysis/analysis-view';
+import { getProgressCount, lacksTestEntries } from '../analysis/analysis-view';
 
 export interface Explanation {
   title: string;
@@ -31,8 +31,8 @@ function explainRobustPair(context: TextContext, pair: TriggerPair, testedPairCo
 
 function explainInsufficientPair(context: TextContext, pair: TriggerPair): Explanation {
   const { t } = context;
-  const entryCount = getSmallerGroupCount(pair);
-  const group = t(`analysis.gaps.groups.${entryCount === pair.comparison.test.count ? 'exposed' : 'unexposed'}`);
+  const entryCount = getProgressCount(pair);
+  const group = t(`analysis.gaps.groups.${lacksTestEntries(pair) ? 'exposed' : 'unexposed'}`);
   const progress = `${group} · ${formatGroupProgress(context, entryCount)}`;
   return {
     title: t('analysis.finding.why.insufficient'),
@@ -46,11 +46,7 @@ export function explainPair(context: TextContext, analysis: Analysis, pair: Trig
   const { t } = context;
   if (pair.evidence === 'robust') return explainRobustPair(context, pair, analysis.testedPairCount);
 
-  // Simple names this allergen in the other's consistent pattern, so it must not be played down here.
-  const robustPair = analysis.triggers.find(
-    ({ fieldId, inseparableAllergenIds }) =>
-      fieldId === pair.fieldId && inseparableAllergenIds.includes(pair.allergenId),
-  );
+  const robustPair = findSharedPattern(analysis.triggers, pair);
   if (robustPair) {
     const caveats = [describeInseparable(context, robustPair), t('analysis.finding.points.unlogged')];
     return { title: t('analysis.finding.why.shared'), facts: [], caveats };
@@ -63,7 +59,13 @@ export function explainPair(context: TextContext, analysis: Analysis, pair: Trig
     return { title: t('analysis.finding.why.none'), facts: [], caveats: [reason, t('analysis.noFinding.message')] };
   }
   const caveats = [getTriggerCaveat(context, finding) ?? []].flat();
-  if (finding.section === 'lower') return { title: t('analysis.finding.why.lower'), facts: [], caveats };
+  if (finding.section === 'lower') {
+    return {
+      title: t('analysis.finding.why.lower'),
+      facts: [],
+      caveats: [t('analysis.finding.points.lower'), ...caveats],
+    };
+  }
   return {
     title: t('analysis.finding.why.uncertain'),
     facts: [t('analysis.finding.points.higher')],

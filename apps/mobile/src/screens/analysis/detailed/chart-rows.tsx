@@ -1,11 +1,16 @@
 import type { MedicationPair, TriggerPair } from '@catkin/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { listComparisonBars } from '../../../components/charts/mean-bar';
-import { formatGroupProgress, getEvidenceLabel, getMinimumMessage } from '../../../i18n/analysis-text';
+import {
+  findSharedPattern,
+  formatGroupProgress,
+  getTableEvidenceLabel,
+  getMinimumMessage,
+} from '../../../i18n/analysis-text';
 import { getSymptomName } from '../../../services/analysis-service';
 import {
   createKey,
-  getSmallerGroupCount,
+  getProgressCount,
   listMedicationPairs,
   listTriggerPairs,
   type AnalysisView,
@@ -31,7 +36,7 @@ function listChartRows<Pair extends TriggerPair | MedicationPair>(
     if (pair.comparison.isSufficient) {
       return <ChartCell key={key} {...props} bars={listComparisonBars(context, pair.comparison, true)} />;
     }
-    const progress = formatGroupProgress(context, getSmallerGroupCount(pair));
+    const progress = formatGroupProgress(context, getProgressCount(pair));
     return (
       <ChartCell
         key={key}
@@ -52,13 +57,19 @@ function listChartRows<Pair extends TriggerPair | MedicationPair>(
 }
 
 export function listDetailedTriggerRows(view: AnalysisView): ReactElement[] {
-  return listChartRows(view, listTriggerPairs(view), (pair) => ({
-    key: pair.allergenId,
-    title: view.context.catalog.getAllergenName(pair.allergenId),
-    badge: pair.evidence === 'robust' ? getEvidenceLabel(view.context, pair) : undefined,
-    remark: ['tentative', 'confounded'].includes(pair.evidence) ? getEvidenceLabel(view.context, pair) : undefined,
-    onPress: () => openFinding(pair),
-  }));
+  const { triggers } = view.result.analysis;
+  return listChartRows(view, listTriggerPairs(view), (pair) => {
+    const label = getTableEvidenceLabel(view.context, pair, triggers);
+    const isUncertain =
+      ['tentative', 'confounded'].includes(pair.evidence) || findSharedPattern(triggers, pair) !== undefined;
+    return {
+      key: pair.allergenId,
+      title: view.context.catalog.getAllergenName(pair.allergenId),
+      badge: pair.evidence === 'robust' ? label : undefined,
+      remark: isUncertain ? label : undefined,
+      onPress: () => openFinding(pair),
+    };
+  });
 }
 
 export function listDetailedMedicationRows(view: AnalysisView): ReactElement[] {

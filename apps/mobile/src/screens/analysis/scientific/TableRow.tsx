@@ -50,7 +50,7 @@ export function TableRow<Pair extends ComparedPair>({
           key={index}
           variant="detail"
           weight={index === 0 ? 'semibold' : 'regular'}
-          color={index === 0 ? 'onSurface' : 'onSurfaceVariant'}
+          color={index === names.length - 1 ? 'onSurfaceVariant' : 'onSurface'}
           isCompact
         >
           {name}
@@ -90,7 +90,7 @@ export function TableRow<Pair extends ComparedPair>({
 }
 
 const styles = StyleSheet.create({
-  names: { flex: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  names: { flex: 1, gap: 2, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   status: { flex: 1, paddingLeft: SPACING.lg },
   value: { flexShrink: 0, paddingRight: SPACING.md, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,11 @@
 import type { ScaledSize } from 'react-native';
-import { MEDICATION_COLUMNS, TRIGGER_COLUMNS, type Column, type ComparedPair } from '../../../i18n/analysis-columns';
+import {
+  createEvidenceColumn,
+  MEDICATION_COLUMNS,
+  TRIGGER_COLUMNS,
+  type Column,
+  type ComparedPair,
+} from '../../../i18n/analysis-columns';
 import { getSymptomName } from '../../../services/analysis-service';
 import type { TableSort } from '../../../store/analysis-store';
 import {
@@ -54,7 +60,7 @@ export function getTriggerTableContent(view: AnalysisView, options: TableOptions
   return getTableContent(
     {
       nameTitles: [t('analysis.columns.allergen'), t('analysis.columns.symptom')],
-      columns: TRIGGER_COLUMNS,
+      columns: [...TRIGGER_COLUMNS, createEvidenceColumn(view.result.analysis.triggers)],
       rows: listTriggerPairs(view).map((pair) => ({
         key: createKey('pair', pair.allergenId, pair.fieldId),
         pair,

@@ -4,7 +4,7 @@ import type { ColumnId } from '../../../i18n/analysis-columns';
 const COLUMN_WIDTHS: Record<ColumnId, number> = {
   cohensD: 56,
   pValue: 64,
-  oddsRatio: 88,
+  oddsRatio: 84,
   exposedCount: 76,
   unexposedCount: 100,
   treatedCount: 96,

@@ -6,7 +6,8 @@ import { formatWindow } from '../../../i18n/statistics-text';
 import { AS_TEMPLATE, createNameList, fillTemplate } from '../../../i18n/text-segments';
 import {
   createKey,
-  getSmallerGroupCount,
+  getProgressCount,
+  lacksTestEntries,
   listMedicationPairs,
   matchesFilter,
   type AnalysisView,
@@ -91,8 +92,8 @@ export function listCoupledRows({ context: { t, catalog }, result, filter }: Ana
 /** Shows the progress of the first of `pairs`. */
 function createMedicationGapCell(view: AnalysisView, key: string, pairs: MedicationPair[]): ReactElement {
   const [closestPair] = pairs;
-  const entryCount = getSmallerGroupCount(closestPair);
-  const group = entryCount === closestPair.comparison.test.count ? 'treated' : 'untreated';
+  const entryCount = getProgressCount(closestPair);
+  const group = lacksTestEntries(closestPair) ? 'treated' : 'untreated';
   return (
     <DetailCell
       key={key}
@@ -112,7 +113,7 @@ function createMedicationGapCell(view: AnalysisView, key: string, pairs: Medicat
 export function listMedicationGapRows(view: AnalysisView): ReactElement[] {
   const hiddenPairs = listMedicationPairs(view)
     .filter(({ comparison }) => !comparison.isSufficient)
-    .sort((left, right) => getSmallerGroupCount(right) - getSmallerGroupCount(left));
+    .sort((left, right) => getProgressCount(right) - getProgressCount(left));
   const cells = groupByTreatment(hiddenPairs).map(([key, pairs]) => createMedicationGapCell(view, key, pairs));
   return listGapRows(view, [view.context.t('analysis.gaps.medication')], cells);
 }

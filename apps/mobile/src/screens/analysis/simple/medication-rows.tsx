@@ -48,11 +48,7 @@ function listUnclearRows(view: AnalysisView, findings: MedicationFinding[]): Rea
     />
   ));
   const note = <Note key="note" text={t('analysis.medication.unclearNote')} />;
-  return listSectionRows(
-    'unclear',
-    t('analysis.medication.outcomes.noClearDifference'),
-    listCardRows('unclear', [note, ...cells]),
-  );
+  return listSectionRows('unclear', t('analysis.medication.unclearSection'), listCardRows('unclear', [note, ...cells]));
 }
 
 export function listSimpleMedicationRows(view: AnalysisView): ReactElement[] {
