@@ -21,7 +21,3 @@ export const test = baseTest.extend({
     { auto: true },
   ],
 });
-
-export function press(page, name, role = 'button') {
-  return page.getByRole(role, { name }).first().click();
-}
