@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 /** A development build reaches Metro over the network. Its own id keeps it apart from a release and from its diary. */
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
@@ -25,7 +26,7 @@ const config: ExpoConfig = {
   name: isDevelopmentBuild ? 'Catkin Dev' : 'Catkin',
   slug: 'catkin',
   scheme: 'catkin',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,4 +1,4 @@
-import { getDeviceDate, type Diary } from '@catkin/core';
+import { formatTimestamp, getDeviceDate, HOUR_MS, type Diary } from '@catkin/core';
 import type { AppDependencies } from '@catkin/mobile/src/services/dependencies';
 import { setPin } from '@catkin/mobile/src/services/pin-service';
 import { createDemoDiary } from './demo-diary';
@@ -12,10 +12,15 @@ interface Scenario {
 }
 
 /** Keeps a diary that already reaches today, so that edits survive a reload. */
-async function seedDiary({ repository, clock }: AppDependencies, createDiary: (nowMs: number) => Diary): Promise<void> {
+async function seedDiary(
+  { repository, clock }: AppDependencies,
+  createDiary: (nowMs: number) => Diary,
+  daysSinceExport = 2,
+): Promise<void> {
   const nowMs = clock.getNowMs();
   if ((await repository.getBounds())?.dateRange.endDate === getDeviceDate(nowMs)) return;
-  await repository.replaceAll(createDiary(nowMs), { disclaimerAccepted: true });
+  const lastExportedAt = formatTimestamp(nowMs - daysSinceExport * 24 * HOUR_MS);
+  await repository.replaceAll(createDiary(nowMs), { disclaimerAccepted: true, lastExportedAt });
 }
 
 const seedDemo = (dependencies: AppDependencies): Promise<void> =>
@@ -31,6 +36,7 @@ export const SCENARIOS = new Map<string, Scenario>([
   ['empty', { seed: ({ repository }) => repository.updateSettings({ disclaimerAccepted: true }) }],
   ['demo', { seed: seedDemo }],
   ['first-week', { seed: (dependencies) => seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 5)) }],
+  ['backup-due', { seed: (dependencies) => seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 90), 45) }],
   ['long-names', { seed: (dependencies) => seedDiary(dependencies, createLongNamesDiary) }],
   ['ten-years', { seed: (dependencies) => seedDiary(dependencies, (nowMs) => createDemoDiary(nowMs, 3650)) }],
   ['locked', { seed: seedLocked }],

@@ -62,7 +62,7 @@ defineScreenshots('backup-file', '/settings?scenario=empty', async (walk) => {
   await capture('unreadable');
 });
 
-defineScreenshots('backup-reminder', '/?scenario=demo', async ({ page, t, capture }) => {
+defineScreenshots('backup-reminder', '/?scenario=backup-due', async ({ page, t, capture }) => {
   await page.getByText(t('backup.reminder.title')).scrollIntoViewIfNeeded();
   await capture('due');
 });

@@ -5,6 +5,7 @@ import {
   ALLERGENS,
   analyzeDiaryInSteps,
   describeBackupError,
+  getEpochMs,
   parseBackup,
   type AnalysisStage,
   type Backup,
@@ -47,7 +48,8 @@ function analyzeBackup(backup: Backup): object {
     records: backup,
     symptomFields: backup.symptomFields,
     allergens: [...ALLERGENS, ...backup.customAllergens],
-    nowMs: Infinity,
+    // The file can come from a device whose clock was ahead of this one.
+    nowMs: Math.max(Date.now(), getEpochMs(backup.exportedAt)),
   });
   const durationsMs: Record<AnalysisStage, number> = { preparation: 0, table: 0, evidence: 0, medications: 0 };
   while (true) {

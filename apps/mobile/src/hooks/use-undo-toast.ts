@@ -12,7 +12,7 @@ export function useUndoToast(): (message: string, undo: Write) => void {
   async function runUndo(undo: Write): Promise<void> {
     if (await runWrite(undo)) return;
     const action = { label: t('common.actions.retry'), onPress: () => runUndo(undo) };
-    showToast({ message: t('day.undoFailed'), isError: true, action });
+    showToast({ message: t('common.errors.undo'), isError: true, action });
   }
 
   return (message, undo) =>

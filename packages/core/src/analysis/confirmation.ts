@@ -17,10 +17,13 @@ function isRepeated({ entryTimes }: Timeline, ratings: Int8Array, test: Allergen
   return new Set(eventIndexes.map((index) => events[index].date)).size >= MIN_EXPOSURE_DAY_COUNT;
 }
 
-/** When ratings are lower in one window, their return to normal makes another window look higher. */
+/**
+ * When ratings are lower in one window, their return to normal makes a shifted window look higher. The profile window
+ * is exempt: with exposures on a regular schedule, a real reaction there makes the later windows look lower.
+ */
 function isReturnToNormal(model: SymptomModel, { row, exposedRows, windowIndex, covariates }: AllergenTest): boolean {
   const lowerWindows = exposedRows.filter((_, index) => isNegativeFinding(row.windowComparisons[index]));
-  if (lowerWindows.length === 0) return false;
+  if (windowIndex === 0 || lowerWindows.length === 0) return false;
   return model.createTest([...covariates, ...lowerWindows])(exposedRows[windowIndex]) >= SIGNIFICANCE_LEVEL;
 }
 

@@ -25,6 +25,15 @@ describe('evidence levels', () => {
     });
   });
 
+  it('rates a reaction to an exposure on every third day as robust', () => {
+    const exposureDays = DAYS.filter((day) => day % 3 === 0);
+    const entries = createEntries(DAYS, (day) => (day % 3 === 0 ? 7 : 1));
+    const [milk] = getPairs(entries, createBreakfasts(exposureDays), {
+      allergens: [createAllergen('milk', 0, 24)],
+    });
+    expect(milk.evidence).toBe('robust');
+  });
+
   it('finds a reaction that shows in a shifted window only', () => {
     const entries = createEntries(DAYS, (day) => (MILK_DAYS.includes(day - 1) || MILK_DAYS.includes(day - 2) ? 5 : 1));
     const [milk] = getPairs(entries, createBreakfasts(MILK_DAYS));

@@ -2,7 +2,7 @@ import { createContext, useEffect, useState } from 'react';
 import { DURATION_MS } from '../../constants/motion';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useReferenceData } from '../../hooks/use-reference-data';
-import { useDayStore } from '../../store/day-store';
+import { selectToday } from '../../store/day-store';
 
 const BACKGROUND_TIMEOUT_MS = 60_000;
 
@@ -56,7 +56,7 @@ export function useAppLock(): AppLock {
   }, [appLifecycle, clock, pinEnabled]);
 
   const unlock = (): void => {
-    useDayStore.setState({ pastDate: undefined });
+    selectToday();
     setIsLocked(false);
   };
   return { isLocked, isCovered, unlock };
