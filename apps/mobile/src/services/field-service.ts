@@ -4,7 +4,7 @@ import type { AppDependencies } from './dependencies';
 
 export type FieldNameError = 'empty' | 'tooLong' | 'duplicate';
 
-export function findFieldByName(fields: SymptomField[], name: string): SymptomField | undefined {
+function findFieldByName(fields: SymptomField[], name: string): SymptomField | undefined {
   return fields.find((field) => foldText(field.name) === foldText(name));
 }
 

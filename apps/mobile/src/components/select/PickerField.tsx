@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/layout';
 import { FONT_FAMILY } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { AppText } from '../AppText';
@@ -60,22 +61,22 @@ function DialogPicker<Value extends string>(props: PickerFieldProps<Value>): Rea
   const { label, options, value, formatOption, onChange } = props;
   const styles = useStyles();
   return (
-    <View>
-      <View aria-hidden>
-        <SelectButton label={label} valueText={formatOption(value)} tabIndex={-1} />
-      </View>
+    <View style={styles.frame}>
       <Picker
         mode="dialog"
         prompt={label}
         accessibilityLabel={label}
         selectedValue={value}
         onValueChange={onChange}
-        style={[StyleSheet.absoluteFill, styles.overlay]}
+        style={[StyleSheet.absoluteFill, styles.picker]}
       >
         {options.map((option) => (
           <Picker.Item key={option} value={option} label={formatOption(option)} />
         ))}
       </Picker>
+      <View aria-hidden style={styles.cover}>
+        <SelectButton label={label} valueText={formatOption(value)} tabIndex={-1} />
+      </View>
     </View>
   );
 }
@@ -83,6 +84,8 @@ function DialogPicker<Value extends string>(props: PickerFieldProps<Value>): Rea
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: 6 },
   item: { fontFamily: FONT_FAMILY.regular, color: colors.onSurface },
-  // The picker takes the touches above the drawn field. TalkBack skips a view whose opacity is exactly 0.
-  overlay: { width: '100%', height: '100%', opacity: 0.01 },
+  frame: { overflow: 'hidden', borderRadius: RADIUS.control },
+  picker: { width: '100%', height: '100%', borderWidth: 0, color: colors.onSurface, backgroundColor: colors.surface },
+  // The picker takes neither the app's font nor its icon. The drawn field covers it, and lets touches through.
+  cover: { pointerEvents: 'none' },
 }));

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   leading: { alignItems: 'center', justifyContent: 'center', width: SIZE.addButton, height: SIZE.addButton },
   button: {
     flex: 1,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -52,5 +53,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import { searchAllergens, type Allergen } from '@catkin/core';
+import { searchAllergens, type Allergen, type AllergenCategory } from '@catkin/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
@@ -14,16 +14,20 @@ import { useTextContext } from '../../hooks/use-text-context';
 const MAX_RESULT_COUNT = 12;
 
 interface AllergenSearchProps {
+  title: string;
   /** Listed after the user's own allergens, ahead of other results. */
   recentIds: string[];
   /** Fills the list before the user has typed anything. */
   commonIds: string[];
+  /** Restricts that list to one category. A search still covers all of them. */
+  suggestedCategory?: AllergenCategory;
   error?: string;
   /** For a new custom allergen, `allergenId` is not in the catalogue until the user has saved it. */
   onSelect: (allergenId: string) => void;
 }
 
-export function AllergenSearch({ recentIds, commonIds, error, onSelect }: AllergenSearchProps): ReactElement {
+export function AllergenSearch(props: AllergenSearchProps): ReactElement {
+  const { title, recentIds, commonIds, suggestedCategory, error, onSelect } = props;
   const { t, catalog, formatter } = useTextContext();
   const { crypto } = useDependencies();
   const myIds = useReferenceData().userAllergens.map(({ allergenId }) => allergenId);
@@ -31,9 +35,10 @@ export function AllergenSearch({ recentIds, commonIds, error, onSelect }: Allerg
   const name = query.trim();
 
   const preferredIds = new Set([...myIds, ...recentIds]);
-  const matches = name
-    ? searchAllergens(catalog.allergens, name, formatter.language)
-    : [...new Set([...preferredIds, ...commonIds])].flatMap((id) => catalog.findAllergen(id) ?? []);
+  const suggestions = [...new Set([...preferredIds, ...commonIds])]
+    .flatMap((id) => catalog.findAllergen(id) ?? [])
+    .filter(({ category }) => !suggestedCategory || category === suggestedCategory);
+  const matches = name ? searchAllergens(catalog.allergens, name, formatter.language) : suggestions;
   const results = [
     ...matches.filter(({ id }) => preferredIds.has(id)),
     ...matches.filter(({ id }) => !preferredIds.has(id)),
@@ -51,9 +56,8 @@ export function AllergenSearch({ recentIds, commonIds, error, onSelect }: Allerg
   };
 
   return (
-    <>
+    <Section title={title}>
       <SearchField label={t('forms.allergenSearch.label')} value={query} error={error} onChangeText={setQuery} />
-      {!name && <Section title={t('forms.allergenSearch.suggestions')} />}
       {results.length === 0 && <AppText color="onSurfaceVariant">{t('forms.allergenSearch.noResults')}</AppText>}
       <ListCard>
         {results.map((allergen) => (
@@ -70,6 +74,6 @@ export function AllergenSearch({ recentIds, commonIds, error, onSelect }: Allerg
           <ListRow icon="add" title={t('forms.allergenSearch.create')} detail={name} onPress={createAllergen} />
         )}
       </ListCard>
-    </>
+    </Section>
   );
 }

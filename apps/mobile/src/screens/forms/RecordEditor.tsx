@@ -1,7 +1,7 @@
 import type { RecordOf, TimedRecordType } from '@catkin/core';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, type ViewStyle } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -13,6 +13,7 @@ import type { FormFieldName } from '../../services/forms/form-errors';
 import type { FormValues } from '../../services/forms/form-model';
 import { FieldOffsetsContext } from './FormField';
 import { TimestampChip } from './TimestampChip';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 import { useRecordForm, type FormState, type RecordFormOptions } from './use-record-form';
 
 export interface RecordEditorProps<Type extends TimedRecordType> extends RecordFormOptions<Type> {
@@ -33,6 +34,7 @@ export function RecordEditor<Type extends TimedRecordType>({
   const { form, hasChanges, discardDraft, submitForm } = useRecordForm(options, template);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [fieldOffsets] = useState(() => new Map<FormFieldName, number>());
+  const isNarrow = useIsNarrowWindow();
   const type: TimedRecordType = options.model.type;
 
   const scrollToField = (name: FormFieldName): void =>
@@ -41,23 +43,34 @@ export function RecordEditor<Type extends TimedRecordType>({
     Keyboard.dismiss();
     void submitForm(scrollToField);
   };
+  const renderTimestampChip = (style: ViewStyle): ReactElement => (
+    <TimestampChip
+      timestamp={form.values.timestamp}
+      onChange={(timestamp) => form.updateValues({ timestamp } as Partial<FormValues<Type>>)}
+      style={style}
+    />
+  );
 
   return (
     <Screen
       scrollViewRef={scrollViewRef}
       header={
         <ScreenHeader navigation="close" title={t(`common.recordTypes.${type}`)}>
-          <TimestampChip
-            timestamp={form.values.timestamp}
-            onChange={(timestamp) => form.updateValues({ timestamp } as Partial<FormValues<Type>>)}
-          />
+          {!isNarrow && renderTimestampChip(styles.headerChip)}
         </ScreenHeader>
       }
       footer={canSave(form) && <Button label={t('common.actions.save')} onPress={handleSave} />}
     >
+      {isNarrow && renderTimestampChip(styles.bodyChip)}
       <FieldError message={form.getError('timestamp')} />
       <FieldOffsetsContext value={fieldOffsets}>{children(form)}</FieldOffsetsContext>
       <DiscardGuard hasChanges={hasChanges} onDiscard={discardDraft} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the title; a longer label wraps.
+  headerChip: { maxWidth: '48%' },
+  bodyChip: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+});

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@catkin/core';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useTextContext } from '../../hooks/use-text-context';
 import { useToday } from '../../hooks/use-today';
@@ -10,9 +10,10 @@ import { TimestampSheet } from './TimestampSheet';
 interface TimestampChipProps {
   timestamp: Timestamp;
   onChange: (timestamp: Timestamp) => void;
+  style: ViewStyle;
 }
 
-export function TimestampChip({ timestamp, onChange }: TimestampChipProps): ReactElement {
+export function TimestampChip({ timestamp, onChange, style }: TimestampChipProps): ReactElement {
   const textContext = useTextContext();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,7 +25,7 @@ export function TimestampChip({ timestamp, onChange }: TimestampChipProps): Reac
         label={text}
         aria-label={`${textContext.t('forms.timestamp.title')}, ${text}`}
         onPress={() => setIsOpen(true)}
-        style={styles.chip}
+        style={style}
       />
       {isOpen && (
         <TimestampSheet
@@ -39,6 +40,3 @@ export function TimestampChip({ timestamp, onChange }: TimestampChipProps): Reac
     </>
   );
 }
-
-// Leaves room for the screen's title; a longer label wraps.
-const styles = StyleSheet.create({ chip: { maxWidth: '46%' } });

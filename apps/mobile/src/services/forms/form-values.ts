@@ -31,6 +31,8 @@ export interface MedicationValues {
   /** Absent while `name` is still being typed. */
   selection?: { medicationId: string } | 'custom';
   dose: string;
+  /** The dose that was filled in with the selection. It is cleared with it, unless the user has changed it. */
+  latestDose?: string;
 }
 
 export interface ValuesByType {

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiaryWrite } from '../../../hooks/use-diary-write';
+import { useUndoToast } from '../../../hooks/use-undo-toast';
 import { deleteExposures, exposureForm } from '../../../services/forms/exposure-form';
-import { showToast } from '../../../store/toast-store';
 import type { FormParams } from '../form-href';
 import { RecordForm } from '../RecordForm';
 import { ExposureInputs } from './ExposureInputs';
@@ -11,17 +10,12 @@ import { ExposureInputs } from './ExposureInputs';
 export function ExposureFormScreen(): ReactElement {
   const { t } = useTranslation();
   const { allergenId } = useLocalSearchParams<FormParams>();
-  const runWrite = useDiaryWrite();
+  const showUndoToast = useUndoToast();
 
   const offerUndoForRepeat = (recordIds: string[]): void => {
     if (recordIds.length === 1) return;
-    showToast({
-      message: t('forms.exposure.repeatSaved', { dayCount: recordIds.length }),
-      action: {
-        label: t('common.actions.undo'),
-        onPress: () => void runWrite((dependencies) => deleteExposures(dependencies, recordIds)),
-      },
-    });
+    const message = t('forms.exposure.repeatSaved', { dayCount: recordIds.length });
+    showUndoToast(message, (dependencies) => deleteExposures(dependencies, recordIds));
   };
 
   return (

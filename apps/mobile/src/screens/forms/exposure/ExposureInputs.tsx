@@ -2,7 +2,6 @@ import { INTENSITIES } from '@catkin/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AllergenProfile } from '../../../components/allergen/AllergenProfile';
-import { AppText } from '../../../components/AppText';
 import { CATEGORY_ICONS } from '../../../components/icon-names';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -26,10 +25,8 @@ export function ExposureInputs({ form }: { form: FormState<'exposures'> }): Reac
   if (!allergen) {
     return (
       <FormField name="allergen">
-        <AppText role="heading" variant="title">
-          {t('forms.exposure.heading')}
-        </AppText>
         <AllergenSearch
+          title={t('forms.exposure.heading')}
           recentIds={recentIds}
           commonIds={COMMON_ALLERGEN_IDS}
           error={form.getError('allergen')}

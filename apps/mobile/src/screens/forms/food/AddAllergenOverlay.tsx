@@ -20,7 +20,13 @@ export function AddAllergenOverlay({ recentIds, onSelect, onClose }: AddAllergen
   return (
     <Overlay label={title} onClose={onClose}>
       <Screen header={<ScreenHeader navigation="back" title={title} onNavigate={onClose} />}>
-        <AllergenSearch recentIds={recentIds} commonIds={COMMON_ALLERGEN_IDS} onSelect={onSelect} />
+        <AllergenSearch
+          title={t('forms.food.allergens')}
+          suggestedCategory="food"
+          recentIds={recentIds}
+          commonIds={COMMON_ALLERGEN_IDS}
+          onSelect={onSelect}
+        />
       </Screen>
     </Overlay>
   );

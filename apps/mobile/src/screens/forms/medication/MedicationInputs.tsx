@@ -11,7 +11,7 @@ import { MedicationSearch } from './MedicationSearch';
 
 export function MedicationInputs({ form }: { form: FormState<'intakes'> }): ReactElement {
   const { t, catalog } = useTextContext();
-  const { name, selection, dose } = form.values;
+  const { name, selection, dose, latestDose } = form.values;
   const medication = typeof selection === 'object' ? catalog.findMedication(selection.medicationId) : undefined;
   return (
     <>
@@ -22,7 +22,7 @@ export function MedicationInputs({ form }: { form: FormState<'intakes'> }): Reac
               icon={RECORD_ICONS.intakes}
               title={medication ? catalog.getMedicationName(medication.id) : name.trim()}
               detail={getMedicationKind(t, medication)}
-              onPress={() => form.updateValues({ selection: undefined })}
+              onPress={() => form.updateValues({ selection: undefined, dose: dose === latestDose ? '' : dose })}
             />
             <FieldError message={form.getError('medication')} />
           </>

@@ -1,6 +1,5 @@
 import { searchMedications } from '@catkin/core';
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
 import { RECORD_ICONS } from '../../../components/icon-names';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -24,14 +23,11 @@ export function MedicationSearch({ form }: { form: FormState<'intakes'> }): Reac
 
   const selectMedication = (medicationId: string): void => {
     const latestDose = recentIntakes.find((intake) => intake.medicationId === medicationId)?.dose ?? '';
-    form.updateValues({ selection: { medicationId }, dose: form.values.dose || latestDose });
+    form.updateValues({ selection: { medicationId }, dose: form.values.dose || latestDose, latestDose });
   };
 
   return (
-    <>
-      <AppText role="heading" variant="title">
-        {t('forms.medication.heading')}
-      </AppText>
+    <Section title={t('forms.medication.heading')}>
       <SearchField
         label={t('forms.medication.search')}
         value={form.values.name}
@@ -39,20 +35,18 @@ export function MedicationSearch({ form }: { form: FormState<'intakes'> }): Reac
         onChangeText={(name) => form.updateValues({ name })}
       />
       {query === '' && recentIntakes.length > 0 && (
-        <Section title={t('forms.recent')}>
-          <ListCard>
-            {recentIntakes.slice(0, MAX_RESULT_COUNT).map((intake) => (
-              <ListRow
-                key={intake.id}
-                icon="refresh-outline"
-                title={catalog.getMedicationName(intake.medicationId)}
-                detail={getRecordDetail(textContext, { type: 'intakes', record: intake })}
-                trailing={null}
-                onPress={() => selectMedication(intake.medicationId)}
-              />
-            ))}
-          </ListCard>
-        </Section>
+        <ListCard>
+          {recentIntakes.slice(0, MAX_RESULT_COUNT).map((intake) => (
+            <ListRow
+              key={intake.id}
+              icon="refresh-outline"
+              title={catalog.getMedicationName(intake.medicationId)}
+              detail={getRecordDetail(textContext, { type: 'intakes', record: intake })}
+              trailing={null}
+              onPress={() => selectMedication(intake.medicationId)}
+            />
+          ))}
+        </ListCard>
       )}
       {query !== '' && (
         <ListCard>
@@ -78,6 +72,6 @@ export function MedicationSearch({ form }: { form: FormState<'intakes'> }): Reac
           )}
         </ListCard>
       )}
-    </>
+    </Section>
   );
 }

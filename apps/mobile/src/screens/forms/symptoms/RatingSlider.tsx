@@ -2,7 +2,7 @@ import { getRatingBand, MAX_RATING } from '@catkin/core';
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { SIZE } from '../../../constants/layout';
 import { useDependencies } from '../../../hooks/use-dependencies';
 import { useTheme } from '../../../hooks/use-theme';
@@ -75,7 +75,8 @@ export function RatingSlider({ name, rating, onChange }: RatingSliderProps): Rea
           thumbSize={THUMB_SIZE}
           thumbTintColor={color}
           minimumTrackTintColor={color}
-          maximumTrackTintColor={colors.primaryOutline}
+          // Android draws the empty track translucent, so it needs the stronger colour.
+          maximumTrackTintColor={Platform.OS === 'android' ? colors.outline : colors.divider}
           onValueChange={handleValueChange}
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
@@ -16,16 +16,23 @@ import { RatingRow } from './RatingRow';
 export function SymptomInputs({ form }: { form: FormState<'entries'> }): ReactElement {
   const { t } = useTranslation();
   const { ratings } = form.values;
+  const error = form.getError('ratings');
   return (
     <>
       <FormField name="ratings">
         <AppText role="heading" variant="title">
           {t('forms.symptoms.heading')}
         </AppText>
-        <AppText variant="detail" color="onSurfaceVariant" style={styles.hint}>
-          {t('forms.symptoms.hint')}
-        </AppText>
-        <FieldError message={form.getError('ratings')} />
+        {/* The error replaces the hint, so that the sliders stay in position when the first rating clears it. */}
+        <View style={styles.hint}>
+          {error ? (
+            <FieldError message={error} />
+          ) : (
+            <AppText variant="detail" color="onSurfaceVariant">
+              {t('forms.symptoms.hint')}
+            </AppText>
+          )}
+        </View>
         <ListCard>
           {listRatableFields(form.context).map((field) => (
             <RatingRow

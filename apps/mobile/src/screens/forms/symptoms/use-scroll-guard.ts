@@ -36,12 +36,14 @@ export function useScrollGuard<Value>(value: Value, onScroll: (startValue: Value
   return {
     touchHandlers: {
       onTouchStart({ nativeEvent }: GestureResponderEvent) {
-        touchRef.current = { startX: nativeEvent.pageX, startY: nativeEvent.pageY, startValue: value };
+        const [{ pageX, pageY }] = nativeEvent.changedTouches;
+        touchRef.current = { startX: pageX, startY: pageY, startValue: value };
       },
       onTouchMove({ nativeEvent }: GestureResponderEvent) {
         if (!touchRef.current) return;
-        const distanceX = Math.abs(nativeEvent.pageX - touchRef.current.startX);
-        const distanceY = Math.abs(nativeEvent.pageY - touchRef.current.startY);
+        const [{ pageX, pageY }] = nativeEvent.changedTouches;
+        const distanceX = Math.abs(pageX - touchRef.current.startX);
+        const distanceY = Math.abs(pageY - touchRef.current.startY);
         if (Math.max(distanceX, distanceY) > TOUCH_SLOP) resolveAxis(distanceY > distanceX ? 'vertical' : 'horizontal');
       },
       onTouchCancel: () => resolveAxis('vertical'),
