@@ -169,7 +169,7 @@ describe('Scientific', () => {
     /^Adjusted OR: \d+\.\d+$/,
     /^95% CI of d: \d\.\d\d to \d\.\d\d$/,
     /^95% CI of OR: [\d.]+ to [\d.]+$/,
-    'Best window: 0–6 h',
+    'Best window: 24–72 h',
     /^Corrected p: 0\.\d+$/,
     'Evidence: Could be chance',
   ])('a row has the cell %s', async (label) => {
