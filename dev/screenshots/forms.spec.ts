@@ -1,14 +1,7 @@
+import { rateSymptoms } from '../e2e/steps';
 import { TEST_PIN } from '../scenarios/test-pin';
 import { defineScreenshots } from './capture';
 import { enterPin } from './enter-pin';
-
-async function rateSymptoms(page, ratings) {
-  for (const [index, rating] of ratings.entries()) {
-    const slider = page.getByRole('slider').nth(index);
-    const { width, height } = await slider.boundingBox();
-    await slider.click({ position: { x: 10 + ((width - 20) * rating) / 10, y: height / 2 } });
-  }
-}
 
 defineScreenshots('symptom-form', '/log/symptoms?scenario=demo', async ({ page, t, press, capture }) => {
   await capture('unrated');

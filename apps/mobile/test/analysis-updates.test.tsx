@@ -41,13 +41,18 @@ async function openExposureMenu() {
   await press('Options for Egg, 08:00');
 }
 
-test('switching tab, level or allergen recomputes nothing', async () => {
+test('switching level or allergen recomputes nothing', async () => {
   const { loadAnalysis } = await renderWithLoadSpy(DIARIES.mixed);
   await press('Scientific', 'radio');
   await press('All allergens');
   await press('Wheat', 'radio');
-  await press('Medication', 'tab');
   expect(loadAnalysis).toHaveBeenCalledTimes(1);
+});
+
+test('each tab is computed once, when it is first opened', async () => {
+  const { loadAnalysis } = await renderWithLoadSpy(DIARIES.mixed);
+  for (const tabName of ['Medication', 'Triggers', 'Medication']) await press(tabName, 'tab');
+  expect(loadAnalysis).toHaveBeenCalledTimes(2);
 });
 
 test('a finding reuses the result', async () => {

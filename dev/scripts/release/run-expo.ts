@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-export const MOBILE_DIRECTORY = resolve(__dirname, '../../../apps/mobile');
+const MOBILE_DIRECTORY = resolve(__dirname, '../../../apps/mobile');
 
 /** Runs an Expo command-line tool in apps/mobile and returns its standard output. */
 export function runExpo(commandArguments: string[], appVariant = 'release'): string {

@@ -10,7 +10,7 @@ export interface TextContext {
   catalog: Catalog;
 }
 
-export function formatAmount({ t, formatter }: TextContext, { amount, unit }: FoodEntry): string {
+function formatAmount({ t, formatter }: TextContext, { amount, unit }: FoodEntry): string {
   return t(`common.amounts.${unit}`, { count: amount, amount: formatter.formatNumber(amount) });
 }
 

@@ -35,8 +35,9 @@ function formatRatio({ formatter }: TextContext, ratio: number): string {
 }
 
 export function formatOddsRatio(context: TextContext, oddsRatio: OddsRatio): string {
-  if (oddsRatio.status === 'estimated') return formatRatio(context, oddsRatio.value);
-  return context.t(`analysis.table.${oddsRatio.status}`);
+  if (oddsRatio.status !== 'estimated') return context.t(`analysis.table.${oddsRatio.status}`);
+  // Without a bounded interval, the data does not determine the value.
+  return oddsRatio.interval ? formatRatio(context, oddsRatio.value) : context.t('analysis.table.notEstimable');
 }
 
 function formatInterval(

@@ -20,7 +20,7 @@ export interface AnalysisResult {
   analysis: Analysis;
 }
 
-interface AnalysisOptions {
+interface AnalysisOptions extends Pick<AnalysisInput, 'skipsMedicationPairs'> {
   signal?: AbortSignal;
   /** Receives the completed share, from 0 to 1, before each time slice. */
   onProgress?: (fraction: number) => void;
@@ -60,7 +60,8 @@ export async function runAnalysis(
   options: AnalysisOptions = {},
 ): Promise<AnalysisResult> {
   const range = await resolveRange(dependencies, selection);
-  const input = await loadAnalysisInput(dependencies, range);
+  const { skipsMedicationPairs } = options;
+  const input = { ...(await loadAnalysisInput(dependencies, range)), skipsMedicationPairs };
   return { range, input, analysis: await analyzeInTimeSlices(input, options) };
 }
 

@@ -13,11 +13,13 @@ interface SheetProps {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** Turns off dragging the sheet, which would compete with a picker wheel for vertical gestures. */
+  hasWheel?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet as tall as its content. It is open while mounted. Text inputs belong in a `Dialog` or a screen. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, hasWheel, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -32,6 +34,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        enableContentPanningGesture={!hasWheel}
         enableOverDrag={false}
         // The library pads the content for over-drag by this factor, which would push the footer off screen.
         overDragResistanceFactor={0}

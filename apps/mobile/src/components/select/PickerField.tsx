@@ -42,6 +42,7 @@ function WheelPicker<Value extends string>(props: PickerFieldProps<Value>): Reac
       <SelectButton label={label} valueText={formatOption(value)} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet
+          hasWheel
           title={label}
           onClose={closeSheet}
           footer={<Button label={t('common.actions.done')} onPress={closeSheet} />}

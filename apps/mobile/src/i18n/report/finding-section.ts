@@ -1,6 +1,6 @@
 import { MIN_GROUP_SIZE } from '@catkin/core';
 import type { FindingBlock, GroupSummary, ParagraphBlock, ReportSection, TriggerFinding } from '@catkin/core';
-import { formatDelay, getEvidenceLabel, getTriggerCaveat, getTriggerSentence } from '../analysis-text';
+import { formatDelay, getEvidenceLabel, getShownDelay, getTriggerCaveat, getTriggerSentence } from '../analysis-text';
 import type { TextContext } from '../record-text';
 import { formatMean } from '../statistics-text';
 import { getFieldName, type ReportData } from './report-data';
@@ -15,12 +15,13 @@ function createFindingBlock(context: TextContext, data: ReportData, finding: Tri
   });
   // The evidence label of a chance finding already says what its caveat would.
   const caveat = finding.reason?.type === 'chance' ? null : getTriggerCaveat(context, finding);
+  const delay = getShownDelay(finding);
   return {
     type: 'finding',
     sentence: getTriggerSentence(context, finding, getFieldName(data, finding.pair.fieldId)),
     evidence: getEvidenceLabel(context, finding.pair),
     isConsistent: finding.section === 'consistent',
-    detail: `${formatDelay(context, finding.delay)}. ${caveat ?? ''}`.trim(),
+    detail: [delay && `${formatDelay(context, delay)}.`, caveat].filter(Boolean).join(' '),
     bars: [
       createBar(t('analysis.charts.with'), finding.comparison.test),
       createBar(t('analysis.charts.without'), finding.comparison.control),

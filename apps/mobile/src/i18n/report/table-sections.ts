@@ -7,7 +7,7 @@ import {
   type ColumnId,
   type ComparedPair,
 } from '../analysis-columns';
-import { getEvidenceLabel, getMultipleTestingNote } from '../analysis-text';
+import { findSharedPattern, getMultipleTestingNote, getTableEvidenceLabel } from '../analysis-text';
 import type { TextContext } from '../record-text';
 import { formatMean } from '../statistics-text';
 import { getFieldName, type ReportData } from './report-data';
@@ -70,7 +70,7 @@ function createTriggerTable(context: TextContext, symptomName: string, pairs: Tr
       cells: [
         catalog.getAllergenName(pair.allergenId),
         ...listValueCells(context, TRIGGER_COLUMNS, pair),
-        getTriggerFinding(pair) ? getEvidenceLabel(context, pair) : '',
+        getTriggerFinding(pair) || findSharedPattern(pairs, pair) ? getTableEvidenceLabel(context, pair, pairs) : '',
       ],
       isEmphasized: pair.evidence === 'robust',
     })),

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AllergenProfile } from '../../components/allergen/AllergenProfile';
 import { AppText } from '../../components/AppText';
@@ -7,6 +7,7 @@ import { goBack } from '../../components/go-back';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 import { deleteCustomAllergen } from '../../services/allergen-service';
 import { hideToast, showToast } from '../../store/toast-store';
@@ -20,7 +21,7 @@ import { getProfileHref } from './profile-href';
 import { ProfileTitle } from './ProfileTitle';
 
 export function AllergenProfileScreen(): ReactElement {
-  const { id, add } = useLocalSearchParams<{ id: string; add?: string }>();
+  const { id = '', add } = useRouteParams<{ id: string; add?: string }>();
   const { t, catalog } = useTextContext();
   const runWrite = useDiaryWrite();
   const [overlay, setOverlay] = useState<'add' | 'delete' | undefined>(add ? 'add' : undefined);

@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../constants/layout';
 import { useReferenceData } from '../../hooks/use-reference-data';
+import { createHref } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 import { applyFilter, type AllergenFilter } from './allergen-filter';
 import { AllergenListHeader } from './AllergenListHeader';
@@ -32,7 +33,7 @@ export function AllergensScreen(): ReactElement {
   }
 
   function openCustomForm(): void {
-    router.push({ pathname: '/custom-allergen', params: { name: filter.query.trim(), category: filter.category } });
+    router.push(createHref('/custom-allergen', { name: filter.query.trim(), category: filter.category }));
   }
 
   const header = (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { createHref } from '../../hooks/use-route-params';
 
 export function CustomAllergenActions({
   allergenId,
@@ -17,7 +18,7 @@ export function CustomAllergenActions({
       <ListRow
         icon="create-outline"
         title={t('allergens.form.editTitle')}
-        onPress={() => router.push({ pathname: '/custom-allergen', params: { id: allergenId } })}
+        onPress={() => router.push(createHref('/custom-allergen', { id: allergenId }))}
       />
       <ListRow
         isDestructive

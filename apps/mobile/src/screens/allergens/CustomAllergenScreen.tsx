@@ -1,8 +1,9 @@
 import { ALLERGEN_CATEGORIES } from '@catkin/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { goBack } from '../../components/go-back';
 import { useDependencies } from '../../hooks/use-dependencies';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 import { NotFoundScreen } from '../app/NotFoundScreen';
 import { CustomAllergenForm } from './CustomAllergenForm';
@@ -18,7 +19,7 @@ type RouteParams = {
 };
 
 export function CustomAllergenScreen(): ReactElement {
-  const { id, newId, name, category } = useLocalSearchParams<RouteParams>();
+  const { id, newId, name, category } = useRouteParams<RouteParams>();
   const { catalog } = useTextContext();
   const { crypto } = useDependencies();
   const [allergenId] = useState(() => id ?? (newId && !catalog.findAllergen(newId) ? newId : crypto.createUuid()));

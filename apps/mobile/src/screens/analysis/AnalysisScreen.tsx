@@ -19,9 +19,9 @@ import { useListContent } from './use-list-content';
 export function AnalysisScreen(): ReactElement {
   const context = useTextContext();
   const { t } = context;
-  const query = useAnalysis();
-  const result = query.data;
   const { tab, allergenId, medicationId } = useAnalysisStore();
+  const query = useAnalysis({ skipsMedicationPairs: tab === 'triggers' });
+  const result = query.data;
   const filter = getActiveFilter({ allergenId, medicationId }, result?.analysis);
   const content = useListContent(result && { context, result, filter });
   const hasMedicationResults = tab === 'medication' && Boolean(result?.analysis.medicationIds.length);

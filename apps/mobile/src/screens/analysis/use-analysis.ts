@@ -7,6 +7,8 @@ import { runAnalysis, type AnalysisResult } from '../../services/analysis-servic
 import { useAnalysisProgressStore } from '../../store/analysis-store';
 import { useRangeStore } from '../../store/range-store';
 
+const RESULT_LIFETIME_MS = 5 * 60_000;
+
 const setProgress = (fraction: number): void => useAnalysisProgressStore.setState({ fraction });
 
 /**
@@ -14,7 +16,11 @@ const setProgress = (fraction: number): void => useAnalysisProgressStore.setStat
  * The key names all that a result depends on, so an outdated result is never returned. A run is aborted when its
  * key changes or its screen loses focus.
  */
-export function useAnalysis(): UseQueryResult<AnalysisResult> {
+export function useAnalysis({
+  skipsMedicationPairs,
+}: {
+  skipsMedicationPairs: boolean;
+}): UseQueryResult<AnalysisResult> {
   const dependencies = useDependencies();
   const selection = useRangeStore((state) => state.selection);
   const today = useToday();
@@ -23,11 +29,13 @@ export function useAnalysis(): UseQueryResult<AnalysisResult> {
   const isFocused = useIsFocused();
 
   return useQuery({
-    queryKey: ['analysis', selection, today, diaryVersion],
+    queryKey: ['analysis', selection, today, diaryVersion, skipsMedicationPairs],
     queryFn: ({ signal }) => {
       setProgress(0);
-      return runAnalysis(dependencies, selection, { signal, onProgress: setProgress });
+      return runAnalysis(dependencies, selection, { signal, skipsMedicationPairs, onProgress: setProgress });
     },
     subscribed: isFocused,
+    // Keeps the other tab's result while the user reads this one.
+    gcTime: RESULT_LIFETIME_MS,
   });
 }

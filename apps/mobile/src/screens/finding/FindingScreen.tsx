@@ -1,5 +1,5 @@
 import { getTriggerFinding, type TriggerPair } from '@catkin/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/layout';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 import { formatRangeSelection } from '../../i18n/range-text';
 import type { TextContext } from '../../i18n/record-text';
@@ -16,7 +17,6 @@ import { getSymptomName, type AnalysisResult } from '../../services/analysis-ser
 import { useRangeStore } from '../../store/range-store';
 import { AnalysisStatus } from '../analysis/AnalysisStatus';
 import { DisclaimerBanner } from '../analysis/DisclaimerBanner';
-import { escapeRouteId } from '../analysis/open-finding';
 import { useAnalysis } from '../analysis/use-analysis';
 import { FindingList } from './FindingList';
 
@@ -37,13 +37,11 @@ export function FindingScreen(): ReactElement {
   const context = useTextContext();
   const { t } = context;
   const insets = useSafeAreaInsets();
-  const { allergenId, fieldId } = useLocalSearchParams<{ allergenId: string; fieldId: string }>();
+  const { allergenId, fieldId } = useRouteParams<{ allergenId: string; fieldId: string }>();
   const selection = useRangeStore((state) => state.selection);
-  const query = useAnalysis();
+  const query = useAnalysis({ skipsMedicationPairs: true });
   const result = query.data;
-  const pair = result?.analysis.triggers.find(
-    (other) => escapeRouteId(other.allergenId) === allergenId && escapeRouteId(other.fieldId) === fieldId,
-  );
+  const pair = result?.analysis.triggers.find((other) => other.allergenId === allergenId && other.fieldId === fieldId);
   const title = result && pair ? getTitle(context, result, pair) : t('common.tabs.analysis');
   const subtitle = [formatRangeSelection(context, selection), pair && describeLink(context, pair)]
     .filter(Boolean)

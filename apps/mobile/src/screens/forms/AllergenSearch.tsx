@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useReferenceData } from '../../hooks/use-reference-data';
+import { createHref } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 
 const MAX_RESULT_COUNT = 12;
@@ -52,7 +53,7 @@ export function AllergenSearch(props: AllergenSearchProps): ReactElement {
   const createAllergen = (): void => {
     const newId = crypto.createUuid();
     onSelect(newId);
-    router.push({ pathname: '/custom-allergen', params: { name, newId } });
+    router.push(createHref('/custom-allergen', { name, newId }));
   };
 
   return (

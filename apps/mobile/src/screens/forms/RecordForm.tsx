@@ -1,5 +1,4 @@
 import type { TimedRecordType } from '@catkin/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { QueryResult } from '../../components/QueryResult';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiaryQuery } from '../../hooks/use-diary-query';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { loadRecord } from '../../services/forms/form-records';
 import type { FormParams } from './form-href';
 import { RecordEditor, type RecordEditorProps } from './RecordEditor';
@@ -17,7 +17,7 @@ type RecordFormProps<Type extends TimedRecordType> = Omit<RecordEditorProps<Type
 
 /** The frame of a logging form. It first loads the record that the route asks to edit or copy. */
 export function RecordForm<Type extends TimedRecordType>(props: RecordFormProps<Type>): ReactElement {
-  const { id, copyId } = useLocalSearchParams<FormParams>();
+  const { id, copyId } = useRouteParams<FormParams>();
   const templateId = id ?? copyId;
   return templateId ? <TemplateLoader {...props} templateId={templateId} /> : <RecordEditor {...props} />;
 }

@@ -37,6 +37,7 @@ export function TimestampSheet({ initialTimestamp, onConfirm, onClose }: Timesta
 
   return (
     <Sheet
+      hasWheel
       title={t('forms.timestamp.title')}
       onClose={onClose}
       footer={

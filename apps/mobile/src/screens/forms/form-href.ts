@@ -1,5 +1,6 @@
 import type { TimedRecordType } from '@catkin/core';
 import type { Href } from 'expo-router';
+import { createHref } from '../../hooks/use-route-params';
 
 /** Without `id`, the form creates a record on the date that the Day screen shows. */
 export type FormParams = {
@@ -23,5 +24,5 @@ const FORM_PATHS = {
 } as const satisfies Record<TimedRecordType, string>;
 
 export function getFormHref(type: TimedRecordType, params?: FormParams): Href {
-  return { pathname: FORM_PATHS[type], params };
+  return createHref(FORM_PATHS[type], params);
 }

@@ -1,8 +1,8 @@
 import type { RecordOf, TimedRecordType } from '@catkin/core';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useReferenceData } from '../../hooks/use-reference-data';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { useTextContext } from '../../hooks/use-text-context';
 import { useToday } from '../../hooks/use-today';
 import type { FormContext, FormModel } from '../../services/forms/form-model';
@@ -26,7 +26,7 @@ export function useFormDraft<Type extends TimedRecordType>(
   { model, presetValues }: DraftOptions<Type>,
   template: RecordOf<Type> | undefined,
 ): { draft: Draft<Type>; context: FormContext<Type> } {
-  const params = useLocalSearchParams<FormParams>();
+  const params = useRouteParams<FormParams>();
   const { clock, crypto } = useDependencies();
   const { catalog, formatter } = useTextContext();
   const { symptomFields } = useReferenceData();

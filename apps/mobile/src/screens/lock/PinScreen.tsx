@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '../../components/go-back';
@@ -6,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useReferenceData } from '../../hooks/use-reference-data';
+import { useRouteParams } from '../../hooks/use-route-params';
 import { removePin } from '../../services/pin-service';
 import { showToast } from '../../store/toast-store';
 import { CurrentPinForm } from './CurrentPinForm';
@@ -26,7 +26,7 @@ export function PinScreen(): ReactElement {
   const { t } = useTranslation();
   const runWrite = useDiaryWrite();
   const { pinEnabled } = useReferenceData().settings;
-  const params = useLocalSearchParams<{ action?: string }>();
+  const params = useRouteParams<{ action?: string }>();
   const [action] = useState(selectAction(pinEnabled, params.action));
   const [needsCurrentPin, setNeedsCurrentPin] = useState(pinEnabled);
 

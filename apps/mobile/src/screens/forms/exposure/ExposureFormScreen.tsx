@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRouteParams } from '../../../hooks/use-route-params';
 import { useUndoToast } from '../../../hooks/use-undo-toast';
 import { deleteExposures, exposureForm } from '../../../services/forms/exposure-form';
 import type { FormParams } from '../form-href';
@@ -9,7 +9,7 @@ import { ExposureInputs } from './ExposureInputs';
 
 export function ExposureFormScreen(): ReactElement {
   const { t } = useTranslation();
-  const { allergenId } = useLocalSearchParams<FormParams>();
+  const { allergenId } = useRouteParams<FormParams>();
   const showUndoToast = useUndoToast();
 
   const offerUndoForRepeat = (recordIds: string[]): void => {

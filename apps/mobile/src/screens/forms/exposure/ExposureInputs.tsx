@@ -6,6 +6,7 @@ import { CATEGORY_ICONS } from '../../../components/icon-names';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useTextContext } from '../../../hooks/use-text-context';
+import { getProfileHref } from '../../allergens/profile-href';
 import { AllergenSearch } from '../AllergenSearch';
 import { FormField } from '../FormField';
 import { NoteField } from '../NoteField';
@@ -52,11 +53,7 @@ export function ExposureInputs({ form }: { form: FormState<'exposures'> }): Reac
           onChange={(intensity) => updateValues({ intensity })}
         />
       </Section>
-      <AllergenProfile
-        isCompact
-        allergen={allergen}
-        onSelectAllergen={({ id }) => router.push({ pathname: '/allergen/[id]', params: { id } })}
-      />
+      <AllergenProfile isCompact allergen={allergen} onSelectAllergen={({ id }) => router.push(getProfileHref(id))} />
       {!form.context.original && <RepeatField form={form} />}
       <NoteField form={form} />
     </>

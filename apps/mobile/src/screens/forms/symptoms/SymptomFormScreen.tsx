@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReferenceData } from '../../../hooks/use-reference-data';
+import { useRouteParams } from '../../../hooks/use-route-params';
 import { listRatableFields, symptomForm } from '../../../services/forms/symptom-form';
 import type { FormParams } from '../form-href';
 import { RecordForm } from '../RecordForm';
@@ -13,7 +13,7 @@ function hasFields({ context }: FormState<'entries'>): boolean {
 }
 
 export function SymptomFormScreen(): ReactElement {
-  const { noSymptoms } = useLocalSearchParams<FormParams>();
+  const { noSymptoms } = useRouteParams<FormParams>();
   const { symptomFields } = useReferenceData();
   const zeroRatings = Object.fromEntries(symptomFields.map(({ id }) => [id, 0]));
   return (
