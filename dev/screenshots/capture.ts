@@ -1,32 +1,28 @@
-import AxeSource from 'axe-core';
 import { expect, test } from '@playwright/test';
 import { createI18n } from '../../apps/mobile/src/i18n/translations';
+import { listSeriousViolations, listSmallTargets } from './accessibility';
 
 /** A Thursday evening, so that the demo diary has a full day. */
 const NOW = new Date('2027-04-22T21:40:00+02:00');
 const ANIMATION_MS = 600;
-const LARGE = { width: 390, height: 844 };
-const SMALL = { width: 320, height: 568 };
+const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const LOCALES = { en: 'en-GB', de: 'de-DE' };
 
-const VARIANTS = [
-  { name: 'large-light-en', viewport: LARGE, colorScheme: 'light', locale: 'en-GB' },
-  { name: 'large-dark-de', viewport: LARGE, colorScheme: 'dark', locale: 'de-DE' },
-  { name: 'small-light-de', viewport: SMALL, colorScheme: 'light', locale: 'de-DE' },
-  { name: 'small-dark-en', viewport: SMALL, colorScheme: 'dark', locale: 'en-GB' },
-];
-
-async function listSeriousViolations(page) {
-  await page.evaluate(AxeSource.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-}
+const VARIANTS = Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+  ['light', 'dark'].flatMap((colorScheme) =>
+    Object.entries(LOCALES).map(([language, locale]) => ({
+      name: `${size}-${colorScheme}-${language}`,
+      viewport,
+      colorScheme,
+      locale,
+    })),
+  ),
+);
 
 /**
  * Declares one walk through the preview, run in every variant. `walk` receives:
  * `page`; `t`, the variant's translations; `press(name, role)`; and `capture(state)`, which saves
- * output/screenshots/<variant>/<name>-<state>.png and fails on a serious accessibility violation.
+ * output/screenshots/<variant>/<name>-<state>.png and fails on a serious axe violation or a small touch target.
  */
 export function defineScreenshots(name, url, walk) {
   for (const { name: variantName, ...contextOptions } of VARIANTS) {
@@ -47,6 +43,7 @@ export function defineScreenshots(name, url, walk) {
             await page.waitForTimeout(ANIMATION_MS);
             await page.screenshot({ path: `output/screenshots/${variantName}/${name}-${state}.png` });
             expect.soft(await listSeriousViolations(page), `${name}-${state}`).toEqual([]);
+            expect.soft(await listSmallTargets(page), `${name}-${state}`).toEqual([]);
           },
         });
       });

@@ -24,7 +24,12 @@ test.each([
   [14.24, '14.2'],
   [5000, '>999'],
 ])('an odds ratio of %s is shown as %s', (value, expected) => {
-  expect(formatOddsRatio(createContext('en'), { status: 'estimated', value, interval: null })).toBe(expected);
+  const interval = { lower: value / 2, upper: value * 2 };
+  expect(formatOddsRatio(createContext('en'), { status: 'estimated', value, interval })).toBe(expected);
+});
+
+test('an odds ratio with an unbounded interval is shown as not estimable', () => {
+  expect(formatOddsRatio(createContext('en'), { status: 'estimated', value: 3, interval: null })).toBe('not estimable');
 });
 
 test.each([
