@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { AppRoot } from '@catkin/mobile/src/AppRoot';
+import { NativeTimePicker } from '@catkin/mobile/src/components/select/NativeTimePicker';
 import { createExpoRepository } from '@catkin/mobile/src/db/expo-repository';
 import { expoCapabilities } from '@catkin/mobile/src/device/expo-capabilities';
 import type { AppDependencies } from '@catkin/mobile/src/services/dependencies';
@@ -11,7 +12,7 @@ import { createBrowserDependencies } from './scenarios/browser-dependencies';
 const dependencies: AppDependencies =
   Platform.OS === 'web'
     ? createBrowserDependencies(new URLSearchParams(window.location.search))
-    : { ...expoCapabilities, repository: createExpoRepository('catkin.db') };
+    : { ...expoCapabilities, TimePicker: NativeTimePicker, repository: createExpoRepository('catkin.db') };
 
 function DevApp(): ReactElement {
   return <AppRoot dependencies={dependencies} />;

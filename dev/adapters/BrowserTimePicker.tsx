@@ -1,7 +1,7 @@
 import { RADIUS, SIZE, SPACING } from '@catkin/mobile/src/constants/layout';
 import { FONT_FAMILY, TEXT_STYLES } from '@catkin/mobile/src/constants/typography';
-import type { TimePickerProps } from '@catkin/mobile/src/device/NativeTimePicker';
 import { useTheme } from '@catkin/mobile/src/hooks/use-theme';
+import type { TimePickerProps } from '@catkin/mobile/src/services/dependencies';
 import type { ReactElement } from 'react';
 
 export function BrowserTimePicker({ label, value, onChange }: TimePickerProps): ReactElement {

@@ -1,10 +1,10 @@
-import type { DeviceCapabilities } from '@catkin/mobile/src/device/device-capabilities';
 import { expoCapabilities } from '@catkin/mobile/src/device/expo-capabilities';
+import type { AppDependencies } from '@catkin/mobile/src/services/dependencies';
 import { browserFiles } from './browser-files';
 import { BrowserTimePicker } from './BrowserTimePicker';
 
 /** Replaces the capabilities that a browser lacks. `namespace` separates one scenario's PIN from another's. */
-export function createBrowserCapabilities(namespace: string): DeviceCapabilities {
+export function createBrowserCapabilities(namespace: string): Omit<AppDependencies, 'repository'> {
   return {
     ...expoCapabilities,
     appearance: { setColorScheme: () => {} },

@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
 import type { NativeAppearance } from './appearance';
 import type { Biometrics } from './biometrics';
@@ -7,7 +6,6 @@ import type { Crypto } from './crypto';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Localization } from './localization';
-import type { TimePickerProps } from './NativeTimePicker';
 import type { ScreenPrivacy } from './screen-privacy';
 import type { SecureStore } from './secure-store';
 
@@ -22,5 +20,4 @@ export interface DeviceCapabilities {
   localization: Localization;
   screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
-  TimePicker: ComponentType<TimePickerProps>;
 }

@@ -7,7 +7,6 @@ import type { DeviceCapabilities } from './device-capabilities';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLocalization } from './localization';
-import { NativeTimePicker } from './NativeTimePicker';
 import { expoScreenPrivacy } from './screen-privacy';
 import { expoSecureStore } from './secure-store';
 
@@ -22,5 +21,4 @@ export const expoCapabilities: DeviceCapabilities = {
   localization: expoLocalization,
   screenPrivacy: expoScreenPrivacy,
   secureStore: expoSecureStore,
-  TimePicker: NativeTimePicker,
 };

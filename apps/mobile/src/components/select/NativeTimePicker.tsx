@@ -3,15 +3,10 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import moment from 'moment';
 import { useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { SelectButton } from '../components/select/SelectButton';
-import { useTextContext } from '../hooks/use-text-context';
-import { useTheme } from '../hooks/use-theme';
-
-export interface TimePickerProps {
-  label: string;
-  value: LocalTime;
-  onChange: (time: LocalTime) => void;
-}
+import { useTextContext } from '../../hooks/use-text-context';
+import { useTheme } from '../../hooks/use-theme';
+import type { TimePickerProps } from '../../services/dependencies';
+import { SelectButton } from './SelectButton';
 
 /** The library needs a date. Today could be the day of a clock change, on which an hour cannot be chosen. */
 const REFERENCE_DATE = '2001-01-10';

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { press, renderApp } from '../../test/render-app';
+import { press, renderApp } from '../../../test/render-app';
 import { NativeTimePicker } from './NativeTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
