@@ -101,6 +101,12 @@ describe('an edited record', () => {
     expect(await saveForm(app, 'intakes')).toEqual([intake]);
   });
 
+  test('keeps the offset of another time zone when only its time changes', async () => {
+    const app = await renderEdit({ ...dose, timestamp: `${TODAY}T00:30:00+12:00` });
+    await chooseTimestamp({ time: '00:45' });
+    expect(await saveForm(app, 'intakes')).toMatchObject([{ timestamp: `${TODAY}T00:45:00+12:00` }]);
+  });
+
   test('can be saved while its timestamp is ahead of the clock', async () => {
     const app = await renderEdit(createIntake(TODAY, '23:00', 'cetirizine'));
     await enterText('Dose (optional)', '5 mg');

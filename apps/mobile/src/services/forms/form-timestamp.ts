@@ -16,9 +16,20 @@ export function formatMinuteTimestamp(epochMs: number): Timestamp {
   return formatTimestamp(epochMs - (epochMs % MINUTE_MS));
 }
 
-/** Returns `timestamp` itself when it already has `date` and `time`, so that it keeps its UTC offset and seconds. */
+function getUtcOffset(timestamp: Timestamp): string {
+  return timestamp.slice(-'+00:00'.length);
+}
+
+/**
+ * Moves `timestamp` to `date` and `time` in the device's time zone. On its own date, a `timestamp` from another zone
+ * keeps its UTC offset: a correction by minutes must not move the instant by hours.
+ */
 export function setWallClock(timestamp: Timestamp, date: LocalDate, time: LocalTime): Timestamp {
-  return date === getLocalDate(timestamp) && time === getLocalTime(timestamp) ? timestamp : createTimestamp(date, time);
+  if (date !== getLocalDate(timestamp)) return createTimestamp(date, time);
+  if (time === getLocalTime(timestamp)) return timestamp;
+  const utcOffset = getUtcOffset(timestamp);
+  const isInDeviceZone = utcOffset === getUtcOffset(createTimestamp(date, getLocalTime(timestamp)));
+  return isInDeviceZone ? createTimestamp(date, time) : `${date}T${time}:00${utcOffset}`;
 }
 
 /** Returns the current time of day on `date`. */
