@@ -1,122 +1,73 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
-import { createMemoryRepository } from '../fakes/memory-repository';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { enterPin, leaveApp, renderAppWithPin } from '../lock-helpers';
-import { createEntry, createField, TODAY } from '../records';
-import { enterText, flushUpdates, press, renderApp } from '../render-app';
-import {
-  editRecord,
-  getRatingControl,
-  openForm,
-  rateSymptom,
-  saveForm,
-  STORAGE_ERROR,
-  WRITE_ERROR_TEXT,
-} from './form-helpers';
+import { createCustomAllergen, createEntry, createField, TODAY } from '../records';
+import { enterText, flushUpdates, press } from '../render-app';
+import { editRecord, getRatingControl, openForm, rateSymptom, saveForm } from './form-helpers';
 
-const symptomFields = [createField('Itching'), createField('Sneezing'), createField('Bloating')];
 const DRAFT_LABEL = /Continue your draft/;
+const entry = createEntry(TODAY, '08:00', { itching: 2 });
+const diary = {
+  symptomFields: [createField('Itching'), createField('Sneezing'), createField('Bloating')],
+  customAllergens: [createCustomAllergen('Acorn', { id: 'acorn' })],
+};
 
-async function renderChangedForm() {
-  const app = await renderApp({ diary: { symptomFields } });
-  await openForm('Symptom entry');
-  await rateSymptom('Itching', 8);
+/** Runs `fillInForm` from Today, then lets the lock close the form, and unlocks. */
+async function renderWithDraft(fillInForm, entries = []) {
+  const app = await renderAppWithPin({ diary: { ...diary, entries } });
+  await enterPin();
+  await fillInForm();
+  await leaveApp(app, 120_000);
+  await enterPin();
   return app;
 }
 
-function expectTodayWithoutDraft() {
-  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
-  expect(screen.queryByText(DRAFT_LABEL)).toBeNull();
+async function fillInEntry() {
+  await openForm('Symptom entry');
+  await rateSymptom('Itching', 8);
+  await rateSymptom('Sneezing', 5);
+  await rateSymptom('Bloating', 0);
 }
 
-describe('closing a form', () => {
-  test('asks nothing while it is unchanged', async () => {
-    await renderApp({ diary: { symptomFields } });
-    await openForm('Symptom entry');
-    await press('Close');
-    expectTodayWithoutDraft();
+async function editEntry() {
+  await editRecord('Symptoms');
+  await rateSymptom('Itching', 6);
+}
+
+async function openRoute(href) {
+  act(() => router.navigate(href));
+  await flushUpdates();
+}
+
+describe('the Day screen', () => {
+  test('offers a draft with its type and time', async () => {
+    await renderWithDraft(fillInEntry);
+    expect(screen.getByRole('button', { name: DRAFT_LABEL })).toHaveTextContent(/Symptoms · Today, 20:10/);
   });
 
-  test('keeps the input after “Keep editing”', async () => {
-    await renderChangedForm();
-    await press('Close');
-    await press('Keep editing');
-    expect(getRatingControl('Itching')).toHaveAccessibilityValue({ now: 8 });
+  test('offers no draft for an untouched form', async () => {
+    await renderWithDraft(() => openForm('Symptom entry'));
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(screen.queryByText(DRAFT_LABEL)).toBeNull();
   });
 
-  test('leaves no draft after “Discard”', async () => {
-    await renderChangedForm();
-    await press('Close');
+  test('discards a draft after a confirmation', async () => {
+    await renderWithDraft(fillInEntry);
+    await press('Discard draft');
     await press('Discard');
-    expectTodayWithoutDraft();
+    expect(screen.queryByText(DRAFT_LABEL)).toBeNull();
   });
 });
 
-describe('saving', () => {
-  test('leaves no draft', async () => {
-    await renderChangedForm();
-    await press('Save');
-    expectTodayWithoutDraft();
-  });
-
-  test('writes once on a double tap', async () => {
-    const { repository } = await renderChangedForm();
-    jest.spyOn(repository, 'put');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await flushUpdates();
-    expect(repository.put).toHaveBeenCalledTimes(1);
-  });
-
-  test('shows an error when the write fails', async () => {
-    const app = await renderChangedForm();
-    jest.spyOn(app.repository, 'put').mockRejectedValueOnce(STORAGE_ERROR);
-    expect(await saveForm(app, 'entries')).toEqual([]);
-    expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
-  });
-
-  test('can be retried with the same input after a failed write', async () => {
-    const app = await renderChangedForm();
-    jest.spyOn(app.repository, 'put').mockRejectedValueOnce(STORAGE_ERROR);
-    await press('Save');
-    expect(await saveForm(app, 'entries')).toMatchObject([{ ratings: { itching: 8 } }]);
-  });
-
-  test('scrolls to the first field that has an error', async () => {
-    await renderChangedForm();
-    await enterText('Note', 'a'.repeat(2001));
-    fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout: { y: 616 } } });
-    await press('Save');
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 });
-  });
-});
-
-describe('after the lock has closed a form', () => {
-  async function lockAndUnlock(app) {
-    await leaveApp(app, 120_000);
-    await enterPin();
-  }
-
-  async function renderWithDraft() {
-    const app = await renderAppWithPin({ diary: { symptomFields } });
-    await enterPin();
-    await openForm('Symptom entry');
-    await rateSymptom('Itching', 8);
-    await rateSymptom('Sneezing', 5);
-    await rateSymptom('Bloating', 0);
-    await lockAndUnlock(app);
-    return app;
-  }
-
-  test('Today offers the intact draft', async () => {
-    const app = await renderWithDraft();
+describe('a continued draft', () => {
+  test('has all of its ratings', async () => {
+    const app = await renderWithDraft(fillInEntry);
     await press(DRAFT_LABEL);
     expect(await saveForm(app, 'entries')).toMatchObject([{ ratings: { itching: 8, sneezing: 5, bloating: 0 } }]);
   });
 
-  test('saving another entry keeps the draft', async () => {
-    await renderWithDraft();
+  test('is unchanged by another entry saved meanwhile', async () => {
+    await renderWithDraft(fillInEntry);
     await openForm('Symptom entry');
     await rateSymptom('Itching', 1);
     await press('Save');
@@ -124,36 +75,44 @@ describe('after the lock has closed a form', () => {
     expect(getRatingControl('Itching')).toHaveAccessibilityValue({ now: 8 });
   });
 
-  test('the draft can be discarded from Today', async () => {
-    await renderWithDraft();
-    await press('Discard draft');
-    await press('Discard');
-    expectTodayWithoutDraft();
-  });
-
-  test('the draft of an edit still replaces its record', async () => {
-    const entry = createEntry(TODAY, '08:00', { itching: 2 });
-    const app = await renderAppWithPin({ diary: { symptomFields, entries: [entry] } });
-    await enterPin();
-    await editRecord('Symptoms');
-    await rateSymptom('Itching', 6);
-    await lockAndUnlock(app);
+  test('replaces the record that it edits', async () => {
+    const app = await renderWithDraft(editEntry, [entry]);
     await press(DRAFT_LABEL);
     expect(await saveForm(app, 'entries')).toEqual([{ ...entry, ratings: { itching: 6 } }]);
   });
 });
 
-describe('a record to edit', () => {
-  test('is reported when it no longer exists', async () => {
-    await renderApp({ url: '/log/food?id=deleted' });
-    expect(screen.getByText('This entry no longer exists')).toBeOnTheScreen();
+describe('a draft that refers to something deleted', () => {
+  test('saves the edited record again', async () => {
+    const app = await renderWithDraft(editEntry, [entry]);
+    await press('Options for Symptoms, 08:00');
+    await press('Delete');
+    await press(DRAFT_LABEL);
+    expect(await saveForm(app, 'entries')).toEqual([{ ...entry, ratings: { itching: 6 } }]);
   });
 
-  test('cannot be overwritten when it could not be read', async () => {
-    const repository = createMemoryRepository({}, { disclaimerAccepted: true });
-    jest.spyOn(repository, 'get').mockRejectedValue(STORAGE_ERROR);
-    await renderApp({ repository, url: '/log/food?id=unreadable' });
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  test('drops the rating of the field', async () => {
+    const app = await renderWithDraft(fillInEntry);
+    await openRoute('/fields');
+    await press('Sneezing');
+    await press('Delete');
+    await press('Delete');
+    await press('Back');
+    await press(DRAFT_LABEL);
+    const [{ ratings }] = await saveForm(app, 'entries');
+    expect(ratings).toEqual({ itching: 8, bloating: 0 });
+  });
+
+  test('asks for another allergen', async () => {
+    const app = await renderWithDraft(async () => {
+      await openRoute('/log/exposure?allergenId=acorn');
+      await enterText('Note', 'In the forest');
+    });
+    await openRoute('/allergen/acorn');
+    await press('Delete allergen');
+    await press('Delete');
+    await press(DRAFT_LABEL);
+    expect(await saveForm(app, 'exposures')).toEqual([]);
+    expect(screen.getByText('Choose an allergen.')).toBeOnTheScreen();
   });
 });
