@@ -1,13 +1,7 @@
-import {
-  foldText,
-  formatTimestamp,
-  getLocalDate,
-  type LocalDate,
-  type SymptomField,
-  type TimelineItem,
-  type Timestamp,
-} from '@catkin/core';
+import { getLocalDate, type LocalDate, type SymptomField, type TimelineItem, type Timestamp } from '@catkin/core';
 import type { AppDependencies } from './dependencies';
+import { getSubjectKey } from './forms/form-records';
+import { formatMinuteTimestamp } from './forms/form-timestamp';
 
 /** A record that can be logged again as it is. Symptoms are rated anew each time. */
 export type RepeatableItem = Exclude<TimelineItem, { type: 'entries' }>;
@@ -17,18 +11,9 @@ const SUGGESTIONS_PER_TYPE = 4;
 const RANKED_RECORD_COUNT = 60;
 /** Leaves room for today's records, so that adding one does not push an earlier record out of the ranking. */
 const LOADED_RECORD_COUNT = 2 * RANKED_RECORD_COUNT;
-const MINUTE_MS = 60_000;
 
-/** Returns a key that is equal for records of the same medication, allergen or product. */
 export function getSuggestionKey({ type, record }: RepeatableItem): string {
-  switch (type) {
-    case 'intakes':
-      return `${type}:${record.medicationId}`;
-    case 'exposures':
-      return `${type}:${record.allergenId}`;
-    case 'foods':
-      return `${type}:${foldText(record.product)}`;
-  }
+  return `${type}:${getSubjectKey(type, record)}`;
 }
 
 /**
@@ -62,8 +47,7 @@ export async function loadSuggestions({ repository }: AppDependencies, today: Lo
 }
 
 function createIdentity({ clock, crypto }: AppDependencies): { id: string; timestamp: Timestamp } {
-  const minuteStartMs = Math.floor(clock.getNowMs() / MINUTE_MS) * MINUTE_MS;
-  return { id: crypto.createUuid(), timestamp: formatTimestamp(minuteStartMs) };
+  return { id: crypto.createUuid(), timestamp: formatMinuteTimestamp(clock.getNowMs()) };
 }
 
 /** Returns an unsaved copy of `item` at the current minute. A note describes one occasion, and is not copied. */

@@ -6,11 +6,16 @@ const SCANNED_RECORD_COUNT = 200;
 
 export type RepeatableType = Exclude<TimedRecordType, 'entries'>;
 
-const ITEM_KEY_GETTERS: { [Type in RepeatableType]: (record: RecordOf<Type>) => string } = {
+const SUBJECT_KEY_GETTERS: { [Type in RepeatableType]: (record: RecordOf<Type>) => string } = {
   exposures: ({ allergenId }) => allergenId,
   foods: ({ product }) => foldText(product),
   intakes: ({ medicationId }) => medicationId,
 };
+
+/** Returns a key that is equal for records of the same allergen, product or medication. */
+export function getSubjectKey<Type extends RepeatableType>(type: Type, record: RecordOf<Type>): string {
+  return SUBJECT_KEY_GETTERS[type](record);
+}
 
 export async function loadRecord<Type extends TimedRecordType>(
   { repository }: AppDependencies,
@@ -27,7 +32,7 @@ export async function listRecentRecords<Type extends RepeatableType>(
 ): Promise<RecordOf<Type>[]> {
   const recordsByKey = new Map<string, RecordOf<Type>>();
   for (const record of await repository.listLatest(type, SCANNED_RECORD_COUNT)) {
-    const key = ITEM_KEY_GETTERS[type](record);
+    const key = getSubjectKey(type, record);
     if (!recordsByKey.has(key)) recordsByKey.set(key, record);
   }
   return [...recordsByKey.values()];
