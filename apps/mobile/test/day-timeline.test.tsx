@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryRepository } from './fakes/memory-repository';
 import { createEntry, createExposure, createField, createFood, createIntake, TODAY } from './records';
-import { press, renderApp } from './render-app';
+import { enterText, press, renderApp } from './render-app';
 
 const symptomFields = [createField('Itching'), createField('Sneezing', { archived: true })];
 const sandwich = createFood(TODAY, '12:30', 'Cheese sandwich', {
@@ -55,6 +55,30 @@ describe('the timeline', () => {
     await renderApp({ diary: { foods } });
     expect(screen.getByText('200 entries')).toBeOnTheScreen();
     expect(listTimes().length).toBeLessThan(50);
+  });
+});
+
+describe('a record dated after today', () => {
+  const diary = { foods: [{ ...sandwich, timestamp: '2027-04-23T00:30:00+12:00' }] };
+
+  test('is listed on today with its date', async () => {
+    await renderApp({ diary });
+    expect(screen.getByText('Dated 23 Apr 2027')).toBeOnTheScreen();
+  });
+
+  test('is not listed on a past day', async () => {
+    await renderApp({ diary });
+    await press('Previous day');
+    expect(listTimes()).toEqual([]);
+  });
+
+  test('can be deleted after opening its search result', async () => {
+    const { repository } = await renderApp({ diary, url: '/search' });
+    await enterText('Search your diary', 'cheese');
+    await press('00:30');
+    await press('Options for Cheese sandwich, 00:30');
+    await press('Delete');
+    expect(await repository.list('foods')).toEqual([]);
   });
 });
 

@@ -1,4 +1,11 @@
-import { getLocalDate, listTimelineItems, type DateRange, type LocalDate, type TimelineItem } from '@catkin/core';
+import {
+  getDeviceDate,
+  getLocalDate,
+  listTimelineItems,
+  type DateRange,
+  type LocalDate,
+  type TimelineItem,
+} from '@catkin/core';
 import type { AppDependencies } from './dependencies';
 
 export interface DaySummary {
@@ -9,9 +16,15 @@ export interface DaySummary {
 /** A date without records has no key. */
 export type DaySummaries = Partial<Record<LocalDate, DaySummary>>;
 
-/** Returns the records whose wall-clock date is `date`, ordered by instant. */
-export async function loadTimeline({ repository }: AppDependencies, date: LocalDate): Promise<TimelineItem[]> {
-  return listTimelineItems(await repository.listInRange({ startDate: date, endDate: date }));
+const MAX_DATE = '9999-12-31';
+
+/**
+ * Returns the records whose wall-clock date is `date`, ordered by instant. Today also gets the records of later
+ * dates, which cannot be opened: they were logged in a time zone further east, or imported.
+ */
+export async function loadTimeline({ repository, clock }: AppDependencies, date: LocalDate): Promise<TimelineItem[]> {
+  const endDate = date === getDeviceDate(clock.getNowMs()) ? MAX_DATE : date;
+  return listTimelineItems(await repository.listInRange({ startDate: date, endDate }));
 }
 
 export async function loadDaySummaries({ repository }: AppDependencies, range: DateRange): Promise<DaySummaries> {

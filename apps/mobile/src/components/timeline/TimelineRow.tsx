@@ -15,12 +15,14 @@ interface TimelineRowProps {
   /** Tells screen readers what `onPress` does. */
   hint: string;
   onPress: () => void;
+  /** Shown below the title. */
+  caption?: string;
   maxDetailLines?: number;
   /** An `IconButton`, drawn beside the time. It is a sibling of the row, so that screen readers reach both. */
   action?: ReactNode;
 }
 
-export function TimelineRow({ item, hint, onPress, maxDetailLines, action }: TimelineRowProps): ReactElement {
+export function TimelineRow({ item, hint, onPress, caption, maxDetailLines, action }: TimelineRowProps): ReactElement {
   const textContext = useTextContext();
   const detail = getRecordDetail(textContext, item);
   return (
@@ -34,6 +36,11 @@ export function TimelineRow({ item, hint, onPress, maxDetailLines, action }: Tim
               {textContext.formatter.formatTime(getLocalTime(item.record.timestamp))}
             </AppText>
           </View>
+          {caption ? (
+            <AppText variant="detail" weight="semibold" color="primary">
+              {caption}
+            </AppText>
+          ) : null}
           {item.type === 'entries' && <RatingBadges ratings={item.record.ratings} />}
           {detail ? (
             <AppText variant="detail" color="onSurfaceVariant" numberOfLines={maxDetailLines}>

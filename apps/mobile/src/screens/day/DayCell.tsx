@@ -1,7 +1,8 @@
 import type { LocalDate } from '@catkin/core';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '../../components/Touchable';
+import { RADIUS } from '../../constants/layout';
 import { useTextContext } from '../../hooks/use-text-context';
 import type { DaySummary } from '../../services/day-service';
 import { describeDay } from './day-text';
@@ -14,15 +15,14 @@ export interface DayCellProps {
   onPress: () => void;
 }
 
-/** The touch target of a date in the week strip or the calendar. Dates after `today` are disabled. */
-export function DayCell({
-  date,
-  today,
-  summary,
-  isSelected,
-  onPress,
-  children,
-}: DayCellProps & { children: ReactNode }): ReactElement {
+interface TileProps {
+  tileStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A date in the week strip or the calendar: a tile inside its touch target. Dates after `today` are disabled. */
+export function DayCell(props: DayCellProps & TileProps): ReactElement {
+  const { date, today, summary, isSelected, onPress, tileStyle, children } = props;
   const textContext = useTextContext();
   return (
     <Touchable
@@ -33,9 +33,12 @@ export function DayCell({
       onPress={onPress}
       style={styles.target}
     >
-      {children}
+      <View style={[styles.tile, tileStyle]}>{children}</View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ target: { flexGrow: 1, padding: 2 } });
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, padding: 2 },
+  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+});

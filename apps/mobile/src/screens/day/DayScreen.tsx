@@ -43,7 +43,7 @@ export function DayScreen(): ReactElement {
 
   return (
     <Screen isInTabs isScrollable={false} header={<DayHeader {...day} />}>
-      <DayTimeline date={day.date} items={items} header={header} placeholder={renderPlaceholder()} />
+      <DayTimeline {...day} items={items} header={header} placeholder={renderPlaceholder()} />
       {!isError && <FloatingActions {...day} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { LocalDate, TimelineItem } from '@catkin/core';
+import type { TimelineItem } from '@catkin/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ListCardCell } from '../../components/ListCardCell';
@@ -7,16 +7,16 @@ import { SIZE, SPACING } from '../../constants/layout';
 import { DayRow } from './DayRow';
 import { ItemMenu } from './ItemMenu';
 import { useItemActions } from './use-item-actions';
+import type { SelectedDay } from './use-selected-day';
 
-interface DayTimelineProps {
-  date: LocalDate;
+interface DayTimelineProps extends SelectedDay {
   items: TimelineItem[];
   header: ReactElement;
   /** Shown while there are no `items`. */
   placeholder: ReactElement;
 }
 
-export function DayTimeline({ date, items, header, placeholder }: DayTimelineProps): ReactElement {
+export function DayTimeline({ date, today, items, header, placeholder }: DayTimelineProps): ReactElement {
   const listRef = useRef<FlatList<TimelineItem>>(null);
   const actions = useItemActions();
   const [menuItem, setMenuItem] = useState<TimelineItem>();
@@ -36,7 +36,7 @@ export function DayTimeline({ date, items, header, placeholder }: DayTimelinePro
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (
           <ListCardCell index={index} rowCount={items.length}>
-            <DayRow item={item} onEdit={actions.edit} onOpenMenu={setMenuItem} />
+            <DayRow item={item} today={today} onEdit={actions.edit} onOpenMenu={setMenuItem} />
           </ListCardCell>
         )}
       />

@@ -13,34 +13,24 @@ export function WeekDay(props: DayCellProps): ReactElement {
   const { formatter } = useTextContext();
   const color = isSelected ? 'onPrimary' : 'onSurface';
   return (
-    <DayCell {...props}>
-      <View style={[styles.day, date === today && styles.today, isSelected && styles.selected]}>
-        <AppText variant="caption" color={color} numberOfLines={1} isCompact>
-          {formatter.formatDate(date, 'weekdayShort')}
-        </AppText>
-        <AppText variant="heading" color={color} isCompact>
-          {formatter.formatDate(date, 'day')}
-        </AppText>
-        <DayMark
-          placeholder={date <= today && <View style={styles.dash} />}
-          summary={summary}
-          dotColor={isSelected ? 'onPrimary' : 'primary'}
-        />
-      </View>
+    <DayCell {...props} tileStyle={[styles.tile, date === today && styles.today, isSelected && styles.selected]}>
+      <AppText variant="caption" color={color} numberOfLines={1} isCompact>
+        {formatter.formatDate(date, 'weekdayShort')}
+      </AppText>
+      <AppText variant="heading" color={color} isCompact>
+        {formatter.formatDate(date, 'day')}
+      </AppText>
+      <DayMark
+        placeholder={date <= today && <View style={styles.dash} />}
+        summary={summary}
+        dotColor={isSelected ? 'onPrimary' : 'primary'}
+      />
     </DayCell>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  day: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingVertical: 6,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
+  tile: { paddingVertical: 6, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   dash: { width: 10, height: 2, borderRadius: RADIUS.full, backgroundColor: colors.outline },
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

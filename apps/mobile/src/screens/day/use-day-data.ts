@@ -25,7 +25,11 @@ interface DayData {
 export function useDayData({ date, today }: SelectedDay): DayData {
   const startDate = useTextContext().formatter.getWeekStart(date);
   const week = { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
-  const timeline = useDiaryQuery(['timeline', date], (dependencies) => loadTimeline(dependencies, date), QUERY_OPTIONS);
+  const timeline = useDiaryQuery(
+    ['timeline', date, today],
+    (dependencies) => loadTimeline(dependencies, date),
+    QUERY_OPTIONS,
+  );
   const summaries = useDaySummaries(week);
   const suggestions = useDiaryQuery(
     ['logAgainSuggestions', today],

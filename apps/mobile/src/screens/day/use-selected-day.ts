@@ -4,7 +4,7 @@ import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useToday } from '../../hooks/use-today';
-import { selectToday, useDayStore } from '../../store/day-store';
+import { selectToday, useSelectedDate } from '../../store/day-store';
 
 export interface SelectedDay {
   date: LocalDate;
@@ -31,9 +31,8 @@ function useResetOnTabPress(): void {
 
 export function useSelectedDay(): SelectedDay {
   const today = useToday();
-  const pastDate = useDayStore((state) => state.pastDate);
+  const date = useSelectedDate(today);
   useResetOnLaterResume();
   useResetOnTabPress();
-  // After a move to a western time zone, `pastDate` can be today or later.
-  return { date: pastDate && pastDate < today ? pastDate : today, today };
+  return { date, today };
 }

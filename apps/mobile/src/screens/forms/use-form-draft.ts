@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/use-today';
 import type { FormContext, FormModel } from '../../services/forms/form-model';
 import { getDefaultTimestamp } from '../../services/forms/form-timestamp';
 import type { ValuesByType } from '../../services/forms/form-values';
-import { useDayStore } from '../../store/day-store';
+import { useSelectedDate } from '../../store/day-store';
 import { findDraft, useDraftStore, type Draft } from '../../store/draft-store';
 import type { FormParams } from './form-href';
 
@@ -30,8 +30,7 @@ export function useFormDraft<Type extends TimedRecordType>(
   const { clock, crypto } = useDependencies();
   const { catalog, formatter } = useTextContext();
   const { symptomFields } = useReferenceData();
-  const today = useToday();
-  const date = useDayStore(({ pastDate }) => pastDate) ?? today;
+  const date = useSelectedDate(useToday());
   const [draftId] = useState(() => params.draftId ?? crypto.createUuid());
   const storedDraft = useDraftStore(({ drafts }) => findDraft(drafts, model.type, draftId));
 
