@@ -65,7 +65,7 @@ module.exports = defineConfig([
             forbidImports(UI_LAYERS, ['app', 'src/db', 'src/device']),
             forbidImports(['src/components', 'src/hooks'], ['src/screens']),
             forbidImports(['src/services', 'src/store'], UI_LAYERS),
-            forbidImports(['src/db', 'src/device'], ['src/screens', 'src/services', 'src/store']),
+            forbidImports(['src/db', 'src/device'], [...UI_LAYERS, 'src/services', 'src/store']),
             { target: ['./apps', './packages'], from: ['./dev', `${MOBILE}/test`] },
           ],
         },

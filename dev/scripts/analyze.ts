@@ -48,6 +48,10 @@ function analyzeBackup(backup: Backup): object {
     records: backup,
     symptomFields: backup.symptomFields,
     allergens: [...ALLERGENS, ...backup.customAllergens],
+    alwaysIncluded: {
+      allergenIds: backup.customAllergens.map(({ id }) => id),
+      medicationIds: backup.customMedications.map(({ id }) => id),
+    },
     // The file can come from a device whose clock was ahead of this one.
     nowMs: Math.max(Date.now(), getEpochMs(backup.exportedAt)),
   });

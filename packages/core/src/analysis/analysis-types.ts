@@ -19,6 +19,8 @@ export interface AnalysisInput {
    * three quarters of the time on a large diary, so a view that shows triggers only should set this.
    */
   skipsMedicationPairs?: boolean;
+  /** Items that get their pairs even without a record in the range. Such pairs are insufficient. */
+  alwaysIncluded?: { allergenIds: string[]; medicationIds: string[] };
 }
 
 export type AnalysisStage = 'preparation' | 'table' | 'evidence' | 'medications';

@@ -21,6 +21,12 @@ describe('medication pairs', () => {
     expect(cetirizine.comparison).toMatchObject({ test: { count: 8, mean: 3 }, control: { count: 8, mean: 5 } });
   });
 
+  it('gives insufficient pairs to an always included medication that was never taken', () => {
+    const alwaysIncluded = { allergenIds: [], medicationIds: ['azelastine'] };
+    const [azelastine] = analyzeDiary(createInput(RECORDS, { alwaysIncluded })).medications;
+    expect(azelastine.comparison).toMatchObject({ isSufficient: false, test: { count: 0 }, control: { count: 8 } });
+  });
+
   it('estimates the odds ratio of the treatment on those entries', () => {
     expect(cetirizine.oddsRatio).toMatchObject({ status: 'estimated', value: expect.closeTo(1 / 9, 6) });
   });

@@ -78,7 +78,7 @@ function createSeries(id: string, events: DiaryEvent[], windows: TimeWindow[], r
 }
 
 export function createTimeline(input: AnalysisInput): Timeline {
-  const { records, range, nowMs } = input;
+  const { records, range, nowMs, alwaysIncluded = { allergenIds: [], medicationIds: [] } } = input;
   const loadRange = range && getAnalysisLoadRange(range, input.allergens);
   const rows = selectRecords(records.entries, range, nowMs);
   const entries = rows.map(({ record }) => record);
@@ -103,10 +103,10 @@ export function createTimeline(input: AnalysisInput): Timeline {
       .map((allergen) =>
         createSeries(allergen.id, eventsByAllergenId.get(allergen.id) ?? [], listWindows(allergen), range),
       )
-      .filter(reachesRange),
-    medications: Array.from(eventsByMedicationId)
-      .map(([id, events]) => createSeries(id, events, [MEDICATION_WINDOW], range))
-      .filter(reachesRange)
+      .filter((series) => reachesRange(series) || alwaysIncluded.allergenIds.includes(series.id)),
+    medications: [...new Set([...eventsByMedicationId.keys(), ...alwaysIncluded.medicationIds])]
+      .map((id) => createSeries(id, eventsByMedicationId.get(id) ?? [], [MEDICATION_WINDOW], range))
+      .filter((series) => reachesRange(series) || alwaysIncluded.medicationIds.includes(series.id))
       .sort((left, right) => (left.id < right.id ? -1 : 1)),
     intakeTimes: getTimes(intakeEvents),
   };
