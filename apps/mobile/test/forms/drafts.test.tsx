@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import BACKUP from '../fixtures/backup-v1.json';
 import { enterPin, leaveApp, renderAppWithPin } from '../lock-helpers';
 import { createCustomAllergen, createEntry, createField, TODAY } from '../records';
 import { enterText, flushUpdates, press } from '../render-app';
@@ -115,4 +116,16 @@ describe('a draft that refers to something deleted', () => {
     expect(await saveForm(app, 'exposures')).toEqual([]);
     expect(screen.getByText('Choose an allergen.')).toBeOnTheScreen();
   });
+});
+
+test('an import discards the drafts of the previous diary', async () => {
+  const { files } = await renderWithDraft(editEntry, [entry]);
+  const text = JSON.stringify({ ...BACKUP, settings: { ...BACKUP.settings, language: 'en' } });
+  files.pick.mockResolvedValueOnce({ byteCount: text.length, readText: async () => text });
+  await press('Settings', 'tab');
+  await press(/Import backup/);
+  await press('Replace diary');
+  await press('Done');
+  await press('Today', 'tab');
+  expect(screen.queryByText(DRAFT_LABEL)).toBeNull();
 });

@@ -76,7 +76,7 @@ describe('saving', () => {
   test('scrolls to the first field that has an error', async () => {
     await renderChangedForm();
     await enterText('Note', 'a'.repeat(2001));
-    fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout: { y: 616 } } });
+    fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout: { y: 608 } } });
     await press('Save');
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 });
   });

@@ -38,7 +38,7 @@ export function RecordEditor<Type extends TimedRecordType>({
   const type: TimedRecordType = options.model.type;
 
   const scrollToField = (name: FormFieldName): void =>
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, (fieldOffsets.get(name) ?? 0) - SPACING.lg) });
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, (fieldOffsets.get(name) ?? 0) - SPACING.sm) });
   const handleSave = (): void => {
     Keyboard.dismiss();
     void submitForm(scrollToField);

@@ -49,9 +49,7 @@ export function useRecordForm<Type extends TimedRecordType>(
   // `DiscardGuard` lets the screen go only after it has rendered without changes.
   const handleSaved = useEffectEvent((date: LocalDate) => openDay(date));
   useEffect(() => {
-    if (!savedDraft) return;
-    removeDraft(savedDraft.id);
-    handleSaved(getLocalDate(savedDraft.values.timestamp));
+    if (savedDraft) handleSaved(getLocalDate(savedDraft.values.timestamp));
   }, [savedDraft]);
 
   const validateForm = (): FormErrors => ({
@@ -88,6 +86,7 @@ export function useRecordForm<Type extends TimedRecordType>(
       });
       if (!isSaved) return;
       setSavedDraft(draft);
+      removeDraft(draft.id);
       onSaved?.(recordIds);
     },
   };
