@@ -48,6 +48,17 @@ defineScreenshots('day-long-names', '/?scenario=long-names', async ({ page, t, p
   await capture('yesterday');
 });
 
+defineScreenshots('day-clock-set-back', '/?scenario=demo', async ({ page, t, capture }) => {
+  await getFirstSuggestion(page, t).waitFor();
+  await page.clock.setSystemTime(new Date('2027-04-21T06:00:00+02:00'));
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page
+    .getByText(t('day.laterDate', { date: '' }))
+    .first()
+    .scrollIntoViewIfNeeded();
+  await capture('later-records');
+});
+
 defineScreenshots('day-empty', '/?scenario=empty', ({ capture }) => capture('today'));
 
 defineScreenshots('day-read', '/?scenario=demo&fault=read', async ({ t, press, capture }) => {

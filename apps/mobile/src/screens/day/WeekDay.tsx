@@ -7,7 +7,12 @@ import { createThemedStyles } from '../../hooks/use-theme';
 import { DayCell, type DayCellProps } from './DayCell';
 import { DayMark } from './DayMark';
 
-export function WeekDay(props: DayCellProps): ReactElement {
+interface WeekDayProps extends DayCellProps {
+  /** A day without a `summary` is marked as empty only once its records have been read. */
+  isLoaded: boolean;
+}
+
+export function WeekDay({ isLoaded, ...props }: WeekDayProps): ReactElement {
   const { date, today, summary, isSelected } = props;
   const styles = useStyles();
   const { formatter } = useTextContext();
@@ -21,7 +26,7 @@ export function WeekDay(props: DayCellProps): ReactElement {
         {formatter.formatDate(date, 'day')}
       </AppText>
       <DayMark
-        placeholder={date <= today && <View style={styles.dash} />}
+        placeholder={isLoaded && date <= today && <View style={[styles.dash, isSelected && styles.selectedDash]} />}
         summary={summary}
         dotColor={isSelected ? 'onPrimary' : 'primary'}
       />
@@ -32,6 +37,7 @@ export function WeekDay(props: DayCellProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { paddingVertical: 6, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   dash: { width: 10, height: 2, borderRadius: RADIUS.full, backgroundColor: colors.outline },
+  selectedDash: { backgroundColor: colors.onPrimary },
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

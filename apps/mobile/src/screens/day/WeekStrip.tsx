@@ -10,7 +10,7 @@ import { WeekDay } from './WeekDay';
 
 interface WeekStripProps extends SelectedDay {
   week: DateRange;
-  summaries: DaySummaries;
+  summaries?: DaySummaries;
 }
 
 export function WeekStrip({ date: selectedDate, today, week, summaries }: WeekStripProps): ReactElement {
@@ -22,7 +22,8 @@ export function WeekStrip({ date: selectedDate, today, week, summaries }: WeekSt
           <WeekDay
             date={date}
             today={today}
-            summary={summaries[date]}
+            summary={summaries?.[date]}
+            isLoaded={summaries !== undefined}
             isSelected={date === selectedDate}
             onPress={() => selectDate(date, today)}
           />

@@ -14,7 +14,8 @@ const QUERY_OPTIONS = { placeholderData: keepPreviousData };
 interface DayData {
   items: TimelineItem[];
   week: DateRange;
-  summaries: DaySummaries;
+  /** Absent until the week has been read. */
+  summaries?: DaySummaries;
   suggestions: RepeatableItem[];
   isPending: boolean;
   /** Set when any of the three reads failed. */
@@ -42,7 +43,7 @@ export function useDayData({ date, today }: SelectedDay): DayData {
   return {
     items: isError ? [] : (timeline.data ?? []),
     week,
-    summaries: summaries.data ?? {},
+    summaries: summaries.data,
     suggestions: suggestions.data ?? [],
     isPending: timeline.isPending,
     isError,
