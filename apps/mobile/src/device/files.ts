@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface SharedFile {
   name: string;
@@ -10,7 +11,7 @@ export interface SharedFile {
 
 export interface PickedFile {
   byteCount: number;
-  /** Can be called once, since it deletes the picker's cached copy. */
+  /** Can be called once, since it deletes the picker's copy. */
   readText(): Promise<string>;
 }
 
@@ -20,8 +21,8 @@ export interface Files {
    * reports a cancel. The file stays in the cache, because an Android app can still be reading it.
    */
   share(file: SharedFile): Promise<void>;
-  /** Resolves to `undefined` on cancel. */
-  pick(): Promise<PickedFile | undefined>;
+  /** Resolves to `undefined` on cancel. A file over `maxByteCount` cannot be read: its copy is deleted at once. */
+  pick(maxByteCount: number): Promise<PickedFile | undefined>;
   /** Deletes the shared files that were written before `epochMs`. */
   deleteSharedBefore(epochMs: number): Promise<void>;
   /** Deletes every shared and picked file. */
@@ -29,7 +30,7 @@ export interface Files {
 }
 
 const getShareDirectory = (): Directory => new Directory(Paths.cache, 'shared');
-/** expo-document-picker copies a picked file into this directory on both platforms. */
+/** On Android, expo-document-picker copies a picked file into this directory. */
 const getPickerDirectory = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -43,14 +44,21 @@ export const expoFiles: Files = {
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
-  async pick() {
-    // Removes the copy of an earlier file that was refused unread.
+  async pick(maxByteCount) {
+    // Removes a copy that an interrupted pick left behind.
     deleteIfPresent(getPickerDirectory());
-    // Mail and cloud apps often report a JSON file as text/plain or application/octet-stream.
-    const result = await getDocumentAsync({ type: '*/*' });
+    const result = await getDocumentAsync({
+      // Mail and cloud apps often report a JSON file as text/plain or application/octet-stream.
+      type: '*/*',
+      // iOS always copies the file to the temporary directory, and a second copy would hide that one from deletion.
+      // Without the copy, Android would return the user's original.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    });
     if (result.canceled) return;
     const file = new File(result.assets[0].uri);
-    return { byteCount: file.size, readText: () => file.text().finally(() => deleteIfPresent(file)) };
+    const byteCount = file.size;
+    if (byteCount > maxByteCount) file.delete();
+    return { byteCount, readText: () => file.text().finally(() => deleteIfPresent(file)) };
   },
   async deleteSharedBefore(epochMs) {
     const directory = getShareDirectory();

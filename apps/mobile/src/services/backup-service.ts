@@ -60,7 +60,7 @@ export async function isBackupDue({ repository }: AppDependencies, today: LocalD
 }
 
 export function pickBackupFile({ files }: AppDependencies): Promise<PickedFile | undefined> {
-  return files.pick();
+  return files.pick(MAX_BACKUP_BYTES);
 }
 
 /** Validates `file` and changes nothing. Rejects when it cannot be read. */
