@@ -11,10 +11,11 @@ async function pickBackup({ page, press }, buttonLabel, overrides = {}) {
   await (await fileChooser).setFiles({ name: 'backup.txt', mimeType: 'application/octet-stream', buffer });
 }
 
-defineScreenshots('backup-export', '/settings?scenario=demo', async ({ t, press, capture }) => {
+defineScreenshots('backup-export', '/settings?scenario=demo', async ({ page, t, press, capture }) => {
   await press(t('backup.export.row'));
   await capture('confirmation');
   await press(t('backup.export.confirm'));
+  await page.getByText(t('backup.saved.question')).waitFor();
   await capture('saved');
 });
 
@@ -32,6 +33,7 @@ defineScreenshots('backup-import', '/settings?scenario=demo', async (walk) => {
   });
   await capture('confirmation');
   await press(t('backup.replace.confirm'));
+  await walk.page.getByText(t('backup.done.title')).waitFor();
   await capture('done');
 });
 

@@ -90,9 +90,8 @@ describe('export', () => {
     expect(screen.getByText('Last exported today')).toBeOnTheScreen();
   });
 
-  test('does not count after a cancelled share', async () => {
+  test('needs no answer and does not count after a cancelled share', async () => {
     await exportBackup(await renderSettings());
-    await press('Not yet');
     expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
   });
 
@@ -145,8 +144,10 @@ describe('import', () => {
     expect(screen.queryByText('Toast')).toBeNull();
   });
 
-  test('withdraws an Undo that refers to the previous diary', async () => {
-    await importFile(await renderSettings(), createBackupFile());
+  test('withdraws an Undo that refers to the previous diary as soon as it starts', async () => {
+    const app = await renderSettings();
+    jest.spyOn(app.repository, 'replaceAll').mockReturnValue(new Promise(() => {}));
+    await importFile(app, createBackupFile());
     act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } }));
     await press('Replace diary');
     expect(screen.queryByText('Undo')).toBeNull();

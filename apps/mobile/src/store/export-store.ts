@@ -1,11 +1,10 @@
-import type { Timestamp } from '@catkin/core';
 import { createUiStore } from './create-ui-store';
 
-type ExportStep = { name: 'idle' | 'confirming' | 'exporting' } | { name: 'shared'; exportedAt: Timestamp };
+type ExportStep = 'idle' | 'confirming' | 'exporting';
 
 /** Kept outside the screens, because the app can lock while the system's share sheet is open. */
 export const useExportStore = createUiStore<{ step: ExportStep; isReminderDismissed: boolean }>({
-  step: { name: 'idle' },
+  step: 'idle',
   isReminderDismissed: false,
 });
 

@@ -27,7 +27,7 @@ export function BackupReminder(): ReactElement | null {
         title={t('backup.reminder.title')}
         detail={lastExportText}
         trailing={null}
-        onPress={() => setExportStep({ name: 'confirming' })}
+        onPress={() => setExportStep('confirming')}
         style={styles.row}
       />
       <IconButton isPlain icon="close" label={t('backup.reminder.dismiss')} onPress={dismissBackupReminder} />

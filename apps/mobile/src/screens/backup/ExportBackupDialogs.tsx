@@ -11,7 +11,7 @@ import { DialogNote } from './DialogNote';
 import { ProgressDialog } from './ProgressDialog';
 import { useFileCleanup } from './use-file-cleanup';
 
-const closeDialog = (): void => setExportStep({ name: 'idle' });
+const closeDialog = (): void => setExportStep('idle');
 
 /** Shows the current step of an export. It is mounted once, inside the lock. */
 export function ExportBackupDialogs(): ReactElement | null {
@@ -21,49 +21,34 @@ export function ExportBackupDialogs(): ReactElement | null {
   const step = useExportStore((state) => state.step);
   useFileCleanup();
 
+  // The share sheet does not report a cancel, and counting one as an export would suppress the reminder.
+  function askWhetherSaved(exportedAt: Timestamp): void {
+    const onPress = (): Promise<boolean> => runWrite(() => recordExport(dependencies, exportedAt));
+    showToast({ message: t('backup.saved.question'), action: { label: t('backup.saved.confirm'), onPress } });
+  }
+
   async function shareBackup(): Promise<void> {
-    if (useExportStore.getState().step.name === 'exporting') return;
-    setExportStep({ name: 'exporting' });
+    if (useExportStore.getState().step === 'exporting') return;
+    setExportStep('exporting');
     try {
-      setExportStep({ name: 'shared', exportedAt: await exportBackup(dependencies) });
+      askWhetherSaved(await exportBackup(dependencies));
     } catch {
-      closeDialog();
       showToast({ message: t('backup.export.failed'), isError: true });
     }
+    closeDialog();
   }
 
-  async function confirmSaved(exportedAt: Timestamp): Promise<void> {
-    if (await runWrite(() => recordExport(dependencies, exportedAt))) closeDialog();
-  }
-
-  switch (step.name) {
-    case 'idle':
-      return null;
-    case 'confirming':
-      return (
-        <ConfirmDialog
-          title={t('backup.export.title')}
-          message={t('backup.export.message')}
-          confirmLabel={t('backup.export.confirm')}
-          onConfirm={shareBackup}
-          onCancel={closeDialog}
-        >
-          <DialogNote icon="lock-open-outline" text={t('backup.export.notEncrypted')} />
-        </ConfirmDialog>
-      );
-    case 'exporting':
-      return <ProgressDialog title={t('backup.export.progress')} />;
-    case 'shared':
-      // The share sheet does not report a cancel, and counting one as an export would suppress the reminder.
-      return (
-        <ConfirmDialog
-          title={t('backup.saved.title')}
-          message={t('backup.saved.message')}
-          confirmLabel={t('backup.saved.confirm')}
-          cancelLabel={t('backup.saved.cancel')}
-          onConfirm={() => confirmSaved(step.exportedAt)}
-          onCancel={closeDialog}
-        />
-      );
-  }
+  if (step === 'idle') return null;
+  if (step === 'exporting') return <ProgressDialog title={t('backup.export.progress')} />;
+  return (
+    <ConfirmDialog
+      title={t('backup.export.title')}
+      message={t('backup.export.message')}
+      confirmLabel={t('backup.export.confirm')}
+      onConfirm={shareBackup}
+      onCancel={closeDialog}
+    >
+      <DialogNote icon="lock-open-outline" text={t('backup.export.notEncrypted')} />
+    </ConfirmDialog>
+  );
 }

@@ -11,7 +11,7 @@ export function ExportBackupRow(): ReactElement {
       icon="share-outline"
       title={t('backup.export.row')}
       detail={useLastExportText()}
-      onPress={() => setExportStep({ name: 'confirming' })}
+      onPress={() => setExportStep('confirming')}
     />
   );
 }

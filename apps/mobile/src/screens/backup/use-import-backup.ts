@@ -4,6 +4,7 @@ import { refreshQueries } from '../../hooks/use-diary-write';
 import { importBackup, pickBackupFile, previewImport, type ImportPreview } from '../../services/backup-service';
 import { resetUiStores } from '../../store/create-ui-store';
 import { setImportStep, useImportStore } from '../../store/import-store';
+import { hideToast } from '../../store/toast-store';
 
 interface ImportActions {
   chooseFile(): Promise<void>;
@@ -32,6 +33,8 @@ export function useImportBackup(): ImportActions {
   async function replaceDiary(preview: ImportPreview): Promise<void> {
     if (useImportStore.getState().step.name === 'importing') return;
     const showProgress = (fraction: number): void => setImportStep({ name: 'importing', fraction });
+    // An Undo that is pressed during the import would write a record of the previous diary into the new one.
+    hideToast();
     showProgress(0);
     try {
       await importBackup(dependencies, preview.backup, showProgress);
