@@ -1,9 +1,12 @@
 import type { AppDependencies } from '@catkin/mobile/src/services/dependencies';
 
 const reject = (): Promise<never> => Promise.reject(new Error('Injected storage failure'));
+const throwError = (): never => {
+  throw new Error('Injected render failure');
+};
 const neverSettle = (): Promise<never> => new Promise(() => {});
 
-/** Makes one kind of storage call fail or hang, to show the error and loading states. */
+/** Makes one kind of call fail or hang, to show the error and loading states. */
 export function injectFault(dependencies: AppDependencies, fault: string | undefined): AppDependencies {
   const { repository, secureStore } = dependencies;
   switch (fault) {
@@ -34,7 +37,10 @@ export function injectFault(dependencies: AppDependencies, fault: string | undef
       };
     case 'secure-store':
       return { ...dependencies, secureStore: { ...secureStore, get: reject } };
+    case 'render':
+      // A logging form creates its draft's id while it renders.
+      return { ...dependencies, crypto: { ...dependencies.crypto, createUuid: throwError } };
     default:
-      throw new Error(`Unknown fault "${fault}"; expected open, read, loading, write or secure-store`);
+      throw new Error(`Unknown fault "${fault}"; expected open, read, loading, write, secure-store or render`);
   }
 }

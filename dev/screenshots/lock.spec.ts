@@ -32,3 +32,13 @@ defineScreenshots('lock-biometrics', '/?scenario=locked', async ({ page, t, pres
 });
 
 defineScreenshots('lock-store', '/?scenario=locked&fault=secure-store', ({ capture }) => capture('unreadable'));
+
+defineScreenshots('lock-switcher', '/?scenario=locked', async ({ page, capture }) => {
+  await enterPin(page, TEST_PIN);
+  await page.getByRole('tab').first().waitFor();
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await capture('cover');
+});

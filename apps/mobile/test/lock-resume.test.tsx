@@ -99,7 +99,7 @@ describe('a changed form', () => {
 });
 
 describe('the app switcher', () => {
-  const queryCover = () => screen.queryByRole('img', { name: 'Catkin' });
+  const queryCover = () => screen.queryByRole('heading', { name: 'Catkin' });
 
   test.each(['inactive', 'background'])('sees a cover as soon as the app is %s', async (state) => {
     const { appLifecycle } = await renderUnlocked();

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { mockAndroidBack } from './android-back';
 import backup from './fixtures/backup-v1.json';
 import { choosePin, enterPin, leaveApp, PIN, restartApp } from './lock-helpers';
 import { enterText, flushUpdates, press, renderApp } from './render-app';
@@ -76,11 +76,10 @@ describe('the disclaimer', () => {
 });
 
 test('Android back returns to the previous step', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockAndroidBack();
   await renderFirstRun();
   await press('Continue');
-  const [, handleBackPress] = addEventListener.mock.lastCall;
-  act(() => void handleBackPress());
+  await pressBack();
   expect(screen.getByText('Welcome to Catkin')).toBeOnTheScreen();
 });
 

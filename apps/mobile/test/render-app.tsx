@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/screens/app/AppProviders';
 import { resetUiStores } from '../src/store/create-ui-store';
@@ -29,6 +30,11 @@ export async function renderApp({ diary = {}, settings = {}, url = '/', now = `$
 /** Runs pending promises and zero-delay timers. A load can start another, so it takes several rounds. */
 export async function flushUpdates() {
   for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+export async function openRoute(href) {
+  act(() => router.push(href));
+  await flushUpdates();
 }
 
 export async function press(name, role = 'button') {

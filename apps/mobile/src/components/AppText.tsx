@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../constants/colors';
 import { FONT_FAMILY, MAX_FONT_SCALE, TEXT_STYLES, type FontWeight, type TextVariant } from '../constants/typography';
 import { useTheme } from '../hooks/use-theme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

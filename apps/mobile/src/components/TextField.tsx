@@ -11,6 +11,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Only marks the frame for `error`, whose text the caller shows elsewhere. */
+  isErrorTextHidden?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -19,6 +21,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isErrorTextHidden,
   leading,
   trailing,
   ...inputProps
@@ -48,7 +51,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError message={error} />
+      {!isErrorTextHidden && <FieldError message={error} />}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Localization } from './localization';
 import type { ScreenPrivacy } from './screen-privacy';
+import type { ScreenReader } from './screen-reader';
 import type { SecureStore } from './secure-store';
 
 export interface DeviceCapabilities {
@@ -19,5 +20,6 @@ export interface DeviceCapabilities {
   haptics: Haptics;
   localization: Localization;
   screenPrivacy: ScreenPrivacy;
+  screenReader: ScreenReader;
   secureStore: SecureStore;
 }

@@ -8,6 +8,7 @@ import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoLocalization } from './localization';
 import { expoScreenPrivacy } from './screen-privacy';
+import { nativeScreenReader } from './screen-reader';
 import { expoSecureStore } from './secure-store';
 
 export const expoCapabilities: DeviceCapabilities = {
@@ -20,5 +21,6 @@ export const expoCapabilities: DeviceCapabilities = {
   haptics: expoHaptics,
   localization: expoLocalization,
   screenPrivacy: expoScreenPrivacy,
+  screenReader: nativeScreenReader,
   secureStore: expoSecureStore,
 };

@@ -5,9 +5,9 @@ jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jes
 
 beforeEach(() => {
   getLocales.mockReturnValue([
-    { languageCode: 'it', regionCode: 'CH' },
+    { languageCode: 'it', regionCode: 'CH', decimalSeparator: '.' },
     { languageCode: null, regionCode: null },
-    { languageCode: 'de', regionCode: 'DE' },
+    { languageCode: 'de', regionCode: 'DE', decimalSeparator: ',' },
   ]);
   getCalendars.mockReturnValue([{ uses24hourClock: null }]);
 });
@@ -16,8 +16,8 @@ test('lists the languages in order of preference, without those that have no cod
   expect(expoLocalization.getLocale().languageCodes).toEqual(['it', 'de']);
 });
 
-test('takes the region from the first locale', () => {
-  expect(expoLocalization.getLocale().regionCode).toBe('CH');
+test('takes the region and the decimal separator from the first locale', () => {
+  expect(expoLocalization.getLocale()).toMatchObject({ regionCode: 'CH', decimalSeparator: '.' });
 });
 
 test('keeps an unknown clock format as null', () => {

@@ -4,6 +4,7 @@ export interface DeviceLocale {
   /** ISO 639 codes, in the user's order of preference. */
   languageCodes: string[];
   regionCode: string | null;
+  decimalSeparator: string | null;
   uses24HourClock: boolean | null;
 }
 
@@ -17,6 +18,7 @@ export const expoLocalization: Localization = {
     return {
       languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
       regionCode: locales[0].regionCode,
+      decimalSeparator: locales[0].decimalSeparator,
       uses24HourClock: getCalendars()[0].uses24hourClock,
     };
   },

@@ -34,7 +34,10 @@ export function useDiaryWrite(): RunWrite {
   };
 }
 
-/** Marks every query as stale, and resolves once the reference data, which the other results refer to, is current. */
+/**
+ * Marks every query as stale, and resolves once the reference data, which the other results refer to, has reloaded.
+ * It never rejects: a failed reload becomes the query's error state, so it is not mistaken for a failed write.
+ */
 export async function refreshQueries(queryClient: QueryClient): Promise<void> {
   const isReferenceData = ({ queryKey }: Query): boolean => queryKey[0] === REFERENCE_DATA_KEY;
   await queryClient.invalidateQueries({ predicate: isReferenceData });

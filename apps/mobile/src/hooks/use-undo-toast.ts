@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDiaryWrite, type RunWrite } from './use-diary-write';
 import { showToast } from '../store/toast-store';
+import { useDiaryWrite, type RunWrite } from './use-diary-write';
 
 type Write = Parameters<RunWrite>[0];
 

@@ -38,8 +38,11 @@ export function createFakeDevice() {
       clearCache: jest.fn(async () => {}),
     },
     haptics: { playStep: jest.fn(), playError: jest.fn() },
-    localization: { getLocale: () => ({ languageCodes: ['en'], regionCode: 'GB', uses24HourClock: true }) },
+    localization: {
+      getLocale: () => ({ languageCodes: ['en'], regionCode: 'GB', decimalSeparator: '.', uses24HourClock: true }),
+    },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
+    screenReader: { focusElement: jest.fn() },
     secureStore: createSecureStore(),
     TimePicker: FakeTimePicker,
   };

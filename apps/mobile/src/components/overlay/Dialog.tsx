@@ -1,11 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { AppText } from '../AppText';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface DialogProps {
   title: string;
@@ -19,14 +20,20 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The keyboard can shrink the dialog below its content. Its input and its buttons are at the end.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View style={[styles.dialog, { marginTop: insets.top + SPACING.md, marginBottom: insets.bottom + SPACING.md }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
+          <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <OverlayTitle title={title} />
             {message ? <AppText color="onSurfaceVariant">{message}</AppText> : null}
             {children}
           </ScrollView>

@@ -1,8 +1,9 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useId, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { DURATION_MS } from '../../constants/motion';
+import { useBackPress } from '../../hooks/use-back-press';
 import { useTheme } from '../../hooks/use-theme';
 import { registerOverlay, useOverlayStore } from '../../store/overlay-store';
 
@@ -22,19 +23,11 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
   const id = useId();
   const { colors } = useTheme();
   const isTopmost = useOverlayStore(({ overlayIds }) => overlayIds.at(-1) === id);
-  const handleBackPress = useEffectEvent((): boolean => {
-    onClose();
-    return true;
-  });
+  useBackPress(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
-    const unregister = registerOverlay(id);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      unregister();
-      subscription.remove();
-    };
+    return registerOverlay(id);
   }, [id]);
 
   return (
@@ -44,6 +37,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
         aria-label={label}
         aria-hidden={!isTopmost}
         onAccessibilityEscape={onClose}
+        // Fabric would flatten this view, and drop the escape handler with it.
+        collapsable={false}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/use-theme';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { OverlayTitle } from './OverlayTitle';
 
 export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
   const styles = useStyles();
@@ -13,9 +13,7 @@ export function SheetHeader({ title, onClose }: { title: string; onClose: () => 
     <View style={styles.header}>
       <View style={styles.handle} />
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading" numberOfLines={2} isCompact>
-          {title}
-        </AppText>
+        <OverlayTitle title={title} numberOfLines={2} isCompact />
         <IconButton isPlain icon="close" label={t('common.actions.close')} onPress={onClose} />
       </View>
     </View>

@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { selectToday } from '../../store/day-store';
 import { MessageScreen } from './MessageScreen';
 
+/** The root layout's error boundary, where it also catches the errors of overlays. A retry starts locked. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   const returnToToday = (): void => {
+    selectToday();
     router.replace('/');
     void retry();
   };

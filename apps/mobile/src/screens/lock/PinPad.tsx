@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Dots } from '../../components/Dots';
 import { SPACING } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/use-theme';
 import { Keypad, type KeypadProps } from './Keypad';
-import { PinDots } from './PinDots';
 import { useIsShortWindow } from './use-is-short-window';
 
 interface PinPadProps extends Pick<KeypadProps, 'isDisabled' | 'extraAction'> {
@@ -23,6 +25,8 @@ interface PinPadProps extends Pick<KeypadProps, 'isDisabled' | 'extraAction'> {
 
 export function PinPad(props: PinPadProps): ReactElement {
   const { title, error, hint, pin, minLength, maxLength = minLength, onChange } = props;
+  const styles = useStyles();
+  const { t } = useTranslation();
   const gap = useIsShortWindow() ? SPACING.sm : SPACING.lg;
 
   useEffect(() => {
@@ -36,7 +40,13 @@ export function PinPad(props: PinPadProps): ReactElement {
         <AppText role="heading" variant="heading" isCentered style={styles.title}>
           {title}
         </AppText>
-        <PinDots dotCount={Math.max(minLength, pin.length)} digitCount={pin.length} />
+        <Dots
+          aria-live="polite"
+          label={t('lock.digitCount', { count: pin.length })}
+          dotCount={Math.max(minLength, pin.length)}
+          getDotStyle={(index) => [styles.dot, index < pin.length && styles.filledDot]}
+          style={styles.dots}
+        />
         <View style={styles.messages}>
           {error && (
             <AppText role="alert" color="error" isCentered>
@@ -61,11 +71,14 @@ export function PinPad(props: PinPadProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   pad: { flexGrow: 1, justifyContent: 'center' },
   prompt: { alignItems: 'center' },
   title: { fontSize: 22, lineHeight: 28 },
+  dots: { gap: SPACING.lg },
+  dot: { width: 14, height: 14, borderWidth: 2, borderColor: colors.primary },
+  filledDot: { backgroundColor: colors.primary },
   // The minimum heights keep the keys in position when a message appears or the action changes.
   messages: { alignSelf: 'stretch', minHeight: 40 },
   action: { minHeight: 48 },
-});
+}));

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { AppMark } from '../../components/brand/AppMark';
+import { SPACING } from '../../constants/layout';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useReferenceData } from '../../hooks/use-reference-data';
 import { createThemedStyles } from '../../hooks/use-theme';
@@ -32,8 +34,11 @@ export function PrivacyCover({ isCovered, children }: { isCovered: boolean; chil
         {children}
       </View>
       {isCovered && (
-        <View accessible role="img" aria-label={t('common.appName')} style={[StyleSheet.absoluteFill, styles.cover]}>
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <AppMark size={96} />
+          <AppText role="heading" variant="title">
+            {t('common.appName')}
+          </AppText>
         </View>
       )}
     </>
@@ -42,5 +47,5 @@ export function PrivacyCover({ isCovered, children }: { isCovered: boolean; chil
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { flex: 1 },
-  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.background },
+  cover: { alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, backgroundColor: colors.background },
 }));

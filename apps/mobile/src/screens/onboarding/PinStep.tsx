@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useBackPress } from '../../hooks/use-back-press';
 import { useReferenceData } from '../../hooks/use-reference-data';
 import { BiometricsRow } from '../lock/BiometricsRow';
 import { NewPinForm } from '../lock/NewPinForm';
 import { useBiometricOption } from '../lock/use-biometric-option';
 import { LockIllustration } from './illustrations/LockIllustration';
 import { StepLayout, type StepProps } from './StepLayout';
-import { useBackPress } from './use-back-press';
 
 export function PinStep(stepProps: StepProps): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Dots } from '../../components/Dots';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { RADIUS, SIZE, SPACING } from '../../constants/layout';
+import { useBackPress } from '../../hooks/use-back-press';
 import { createThemedStyles } from '../../hooks/use-theme';
 import { useIsShortWindow } from '../lock/use-is-short-window';
-import { StepDots } from './StepDots';
-import { useBackPress } from './use-back-press';
 
 export interface StepProps {
   stepIndex: number;
@@ -31,7 +31,7 @@ interface StepLayoutProps extends StepProps {
   children?: ReactNode;
 }
 
-export function StepLayout({ onNext, onBack, onSkip, ...props }: StepLayoutProps): ReactElement {
+export function StepLayout({ stepIndex, stepCount, onNext, onBack, onSkip, ...props }: StepLayoutProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
@@ -45,7 +45,12 @@ export function StepLayout({ onNext, onBack, onSkip, ...props }: StepLayoutProps
   );
   const footer = (
     <>
-      <StepDots stepIndex={props.stepIndex} stepCount={props.stepCount} />
+      <Dots
+        label={t('onboarding.progress', { step: stepIndex + 1, stepCount })}
+        dotCount={stepCount}
+        getDotStyle={(index) => [styles.dot, index === stepIndex && styles.currentDot]}
+        style={styles.dots}
+      />
       {props.secondaryAction}
       <Button label={props.nextLabel} disabled={props.isNextDisabled} onPress={() => onNext()} />
     </>
@@ -89,4 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   illustration: { alignItems: 'center', justifyContent: 'center' },
   text: { gap: SPACING.sm },
   compactTitle: { fontSize: 22, lineHeight: 28 },
+  dots: { gap: 6, marginBottom: SPACING.sm },
+  dot: { width: 8, height: 8, backgroundColor: colors.primaryOutline },
+  currentDot: { width: 24, backgroundColor: colors.primary },
 }));

@@ -8,7 +8,7 @@ export function useBackPress(onBack: (() => void) | undefined): void {
     return onBack !== undefined;
   });
 
-  // Subscribed once, so that a dialog that opens later receives the press first.
+  // The latest subscriber receives a press first, so subscribing only once keeps a later overlay ahead.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();

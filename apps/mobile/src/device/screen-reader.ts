@@ -1,0 +1,10 @@
+import { AccessibilityInfo, type HostInstance } from 'react-native';
+
+export interface ScreenReader {
+  /** Moves the VoiceOver or TalkBack cursor to `element`. Does nothing while no screen reader runs. */
+  focusElement(element: HostInstance): void;
+}
+
+export const nativeScreenReader: ScreenReader = {
+  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+};
