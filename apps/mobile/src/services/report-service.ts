@@ -8,8 +8,11 @@ import {
   renderReport,
   selectRecordsInRange,
   serializeCsvRows,
+  type CsvFormat,
   type DateRange,
+  type Language,
 } from '@catkin/core';
+import type { DeviceLocale } from '../device/localization';
 import type { TextContext } from '../i18n/record-text';
 import { createCsvHeader, createCsvRow } from '../i18n/report/csv-rows';
 import { createReportDocument } from '../i18n/report/report-document';
@@ -75,17 +78,26 @@ async function createReport(dependencies: AppDependencies, task: ShareTask): Pro
   );
 }
 
-async function createCsv({ repository }: AppDependencies, task: ShareTask): Promise<string> {
+/**
+ * A spreadsheet parses numbers by its user's region, and reads "1.125" as 1125 where decimals take a comma. English and
+ * Spanish are spoken in regions of both conventions, so the phone's separator decides for them.
+ */
+function getCsvFormat(language: Language, { languageCodes, decimalSeparator }: DeviceLocale): CsvFormat {
+  const followsDevice = language === 'en' || (language === 'es' && languageCodes.includes('es'));
+  return { usesDecimalComma: !followsDevice || decimalSeparator === ',' };
+}
+
+async function createCsv({ repository, localization }: AppDependencies, task: ShareTask): Promise<string> {
   const { range, includesNotes, textContext, signal, onProgress } = task;
-  const { language } = textContext.formatter;
+  const csvFormat = getCsvFormat(textContext.formatter.language, localization.getLocale());
   const layout = { symptomFields: await repository.list('symptomFields'), includesNotes };
   const items = listTimelineItems(await repository.listInRange(range));
-  const parts = [BYTE_ORDER_MARK, serializeCsvRows([createCsvHeader(textContext, layout)], language)];
+  const parts = [BYTE_ORDER_MARK, serializeCsvRows([createCsvHeader(textContext, layout)], csvFormat)];
   for (let start = 0; start < items.length; start += CSV_BATCH_SIZE) {
     await yieldToUi(signal);
     onProgress?.(start / items.length);
     const rows = items.slice(start, start + CSV_BATCH_SIZE).map((item) => createCsvRow(textContext, layout, item));
-    parts.push(serializeCsvRows(rows, language));
+    parts.push(serializeCsvRows(rows, csvFormat));
   }
   return parts.join('');
 }

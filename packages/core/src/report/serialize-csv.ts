@@ -1,7 +1,10 @@
 import { unparse } from 'papaparse';
-import type { Language } from '../diary';
 
 export type CsvCell = string | number | undefined;
+
+export interface CsvFormat {
+  usesDecimalComma: boolean;
+}
 
 /** Starts a CSV file. Without it, Excel decodes the file in the system's legacy code page. */
 export const BYTE_ORDER_MARK = '\uFEFF';
@@ -13,8 +16,7 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 const CONVERTED_TEXT_PATTERN = /^\s*[=+\-@]|^[\t\r]|^\d{1,2}([-/.]\d+){1,2}$/;
 
 /** Returns terminated lines. Where the decimal separator is a comma, spreadsheets expect semicolons between fields. */
-export function serializeCsvRows(rows: CsvCell[][], language: Language): string {
-  const usesDecimalComma = language !== 'en';
+export function serializeCsvRows(rows: CsvCell[][], { usesDecimalComma }: CsvFormat): string {
   const localizeCell = (cell: CsvCell): CsvCell =>
     usesDecimalComma && typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
   const csv = unparse(
