@@ -42,19 +42,28 @@ async function captureFinding({ page, t, capture }, daysPerPeriod = 1) {
 }
 
 for (const scenario of ['demo', 'long-names', 'first-week']) {
-  const url = `/analysis?scenario=${scenario}`;
-
-  defineScreenshots(`analysis-${scenario}-triggers`, url, async (walk) => {
+  defineScreenshots(`analysis-${scenario}-triggers`, `/analysis?scenario=${scenario}`, async (walk) => {
     await waitForResult(walk.page, walk.t);
-    await captureLevels(walk);
-  });
-
-  defineScreenshots(`analysis-${scenario}-medication`, url, async (walk) => {
-    await waitForResult(walk.page, walk.t);
-    await walk.press(walk.t('analysis.tabs.medication'), 'tab');
     await captureLevels(walk);
   });
 }
+
+async function openMedicationTab({ page, t, press }) {
+  await press(t('analysis.tabs.medication'), 'tab');
+  await waitForResult(page, t);
+}
+
+for (const scenario of ['demo', 'long-names']) {
+  defineScreenshots(`analysis-${scenario}-medication`, `/analysis?scenario=${scenario}`, async (walk) => {
+    await openMedicationTab(walk);
+    await captureLevels(walk);
+  });
+}
+
+defineScreenshots('analysis-first-week-medication', '/analysis?scenario=first-week', async (walk) => {
+  await openMedicationTab(walk);
+  await walk.capture('empty');
+});
 
 defineScreenshots('analysis-sheet', '/analysis?scenario=demo', async ({ page, t, press, capture }) => {
   await press(t('analysis.filters.noAllergenFilter'));

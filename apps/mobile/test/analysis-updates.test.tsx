@@ -1,18 +1,18 @@
+import { addDays } from '@catkin/core';
 import { act, screen } from '@testing-library/react-native';
 import { createMemoryRepository } from './fakes/memory-repository';
 import { createDays, createDiary, DIARIES, LOW_RATINGS } from './fixtures/analysis-diaries';
+import { TODAY } from './records';
 import { enterText, flushUpdates, press, renderApp } from './render-app';
 
 const STRONG_SENTENCE = /notably higher after exposure to Egg/;
 
-/** Renders the app and spies on the analysis's loads, which are the only ones that span more than a month. */
+/** Renders the app and spies on the analysis's loads, which are the only ones that start over three weeks ago. */
 async function renderWithLoadSpy(diary, url = '/analysis') {
   const memoryRepository = createMemoryRepository(diary, { disclaimerAccepted: true });
   const loadAnalysis = jest.fn(memoryRepository.listInRange);
   const listInRange = (range) =>
-    Date.parse(range.endDate) - Date.parse(range.startDate) > 31 * 86_400_000
-      ? loadAnalysis(range)
-      : memoryRepository.listInRange(range);
+    range.startDate < addDays(TODAY, -21) ? loadAnalysis(range) : memoryRepository.listInRange(range);
   const dependencies = await renderApp({ url, repository: { ...memoryRepository, listInRange } });
 
   /** Holds back the next load's records until the returned function is called. */
@@ -53,6 +53,24 @@ test('each tab is computed once, when it is first opened', async () => {
   const { loadAnalysis } = await renderWithLoadSpy(DIARIES.mixed);
   for (const tabName of ['Medication', 'Triggers', 'Medication']) await press(tabName, 'tab');
   expect(loadAnalysis).toHaveBeenCalledTimes(2);
+});
+
+test('the Medication tab shows progress, not a result without medication pairs', async () => {
+  const { delayNextLoad } = await renderWithLoadSpy(DIARIES.medicationHelps);
+  const finishLoad = delayNextLoad();
+  await press('Medication', 'tab');
+  expect(screen.getByRole('progressbar', { name: 'Analysing your diary' })).toBeOnTheScreen();
+  await finishLoad();
+  expect(screen.getByText(/notably lower with Cetirizine/)).toBeOnTheScreen();
+});
+
+test('the allergen filter stays selected while another tab loads', async () => {
+  const { delayNextLoad } = await renderWithLoadSpy(DIARIES.mixed);
+  await press('All allergens');
+  await press('Wheat', 'radio');
+  delayNextLoad();
+  await press('Medication', 'tab');
+  expect(screen.getByRole('button', { name: 'Wheat' })).toBeOnTheScreen();
 });
 
 test('a finding reuses the result', async () => {

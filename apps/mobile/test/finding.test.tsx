@@ -39,6 +39,7 @@ describe('the explanation', () => {
   test.each([
     ['strong', 'egg', 'Why this is a consistent pattern', 'No other logged allergen explains it'],
     ['tentative', 'egg', 'Why this is not yet certain', 'This could be chance.'],
+    ['tentative', 'egg', 'Why this is not yet certain', /Talk to a doctor before you change your diet/],
     ['confounded', 'wheat', 'Why this is not yet certain', /mostly came together with Egg/],
     ['lower', 'egg', 'What a lower rating means', /doesn’t mean that it helps or is safe/],
     ['noLink', 'egg', 'Why this isn’t listed as a link', /doesn’t make a food or anything else safe/],

@@ -9,7 +9,7 @@ import {
   type TriggerPair,
 } from '@catkin/core';
 import type { TextContext } from './record-text';
-import { formatHours } from './statistics-text';
+import { formatHours, formatWindow } from './statistics-text';
 import { AS_TEMPLATE, createName, createNameList, fillTemplate, type TextSegment } from './text-segments';
 
 /** Below this, "about N tests" says less than a general warning. */
@@ -44,8 +44,8 @@ export function getShownDelay({ pair, section, delay }: TriggerFinding): TimeWin
 
 /** "Clearest 6–24 hours later". A window that opens in the first hour is no delay: "Clearest within 6 hours". */
 export function formatDelay(context: TextContext, { startHours, endHours }: TimeWindow): string {
+  if (startHours < 1) return context.t('analysis.delay.within', { count: Math.ceil(endHours) });
   const [start, end] = [startHours, endHours].map((hours) => formatHours(context, hours));
-  if (startHours < 1) return context.t('analysis.delay.within', { count: endHours, hours: end });
   return context.t('analysis.delay.later', { start, end });
 }
 
@@ -64,31 +64,37 @@ export function getEvidenceLabel({ t }: TextContext, pair: TriggerPair): string 
   return isLower ? t('analysis.sections.lower') : t(`analysis.evidence.${pair.evidence}`);
 }
 
-/** For a list of all `triggers`, which must not clear an allergen that another's consistent pattern names. */
+/**
+ * The label beside the profile window's figures, which must not contradict it: it names the window of a pattern that
+ * shows in another one, and does not clear an allergen that another pair of `triggers` names.
+ */
 export function getTableEvidenceLabel(context: TextContext, pair: TriggerPair, triggers: TriggerPair[]): string {
+  const { t, catalog } = context;
   const robustPair = findSharedPattern(triggers, pair);
-  if (robustPair === undefined) return getEvidenceLabel(context, pair);
-  return context.t('analysis.evidence.inseparable', {
-    allergen: context.catalog.getAllergenName(robustPair.allergenId),
-  });
+  if (robustPair)
+    return t('analysis.evidence.inseparable', { allergen: catalog.getAllergenName(robustPair.allergenId) });
+
+  const label = getEvidenceLabel(context, pair);
+  const window = getTriggerFinding(pair)?.comparison.window;
+  return window && !isSameWindow(window, pair.comparison.window)
+    ? `${label} (${formatWindow(context, window)})`
+    : label;
 }
 
-function getMedicationTemplate({ t }: TextContext, { outcome, strength }: MedicationFinding): string {
-  if (strength === null) return t('analysis.sentences.medicationUnclear', AS_TEMPLATE);
-  if (outcome === 'higher') return t('analysis.sentences.medicationHigher', AS_TEMPLATE);
-  return t(`analysis.sentences.medicationHelps.${strength}`, AS_TEMPLATE);
-}
-
-/** "Itching was notably lower with Cetirizine after exposure to Cat (strong link)" */
+/**
+ * "Itching was notably lower with Cetirizine after exposure to Cat (strong link)".
+ * Only the outcomes `helps` and `higher` have a sentence.
+ */
 export function getMedicationSentence(
-  context: TextContext,
-  finding: MedicationFinding,
+  { t, catalog }: TextContext,
+  { pair, outcome, strength }: MedicationFinding,
   symptomName: string,
 ): TextSegment[] {
-  return fillTemplate(getMedicationTemplate(context, finding), {
+  const key = outcome === 'helps' && strength ? (`medicationHelps.${strength}` as const) : 'medicationHigher';
+  return fillTemplate(t(`analysis.sentences.${key}`, AS_TEMPLATE), {
     symptom: createName(symptomName),
-    medication: createName(context.catalog.getMedicationName(finding.pair.medicationId)),
-    allergen: createName(context.catalog.getAllergenName(finding.pair.allergenId)),
+    medication: createName(catalog.getMedicationName(pair.medicationId)),
+    allergen: createName(catalog.getAllergenName(pair.allergenId)),
   });
 }
 

@@ -1,6 +1,7 @@
 import { addDays, getTrailingRange, LANGUAGES, listDates } from '@catkin/core';
 import { createFakeDevice } from '../../test/fakes/fake-device';
 import { createMemoryRepository } from '../../test/fakes/memory-repository';
+import { DIARIES } from '../../test/fixtures/analysis-diaries';
 import {
   createCustomAllergen,
   createEntry,
@@ -16,19 +17,21 @@ import { createCatalog } from './catalog';
 import { shareDiary } from './report-service';
 
 const RANGE = getTrailingRange(TODAY, 30);
+const LONG_RANGE = getTrailingRange(TODAY, 90);
 const DAY_BEFORE_RANGE = addDays(RANGE.startDate, -1);
 const symptomFields = [createField('Itching')];
 
-async function createFile(diary, { language = 'en', ...task } = {}) {
+async function createFile(diary, { language = 'en', deviceLocale, ...task } = {}) {
   const device = createFakeDevice();
+  const locale = { ...device.localization.getLocale(), ...deviceLocale };
   const clock = { getNowMs: () => new Date(`${TODAY}T23:00`).getTime() };
   const textContext = {
     t: createI18n(language).t,
-    formatter: createFormatter(language, device.localization.getLocale()),
+    formatter: createFormatter(language, locale),
     catalog: createCatalog({ customAllergens: [], customMedications: [], ...diary }, language),
   };
   await shareDiary(
-    { ...device, clock, repository: createMemoryRepository(diary) },
+    { ...device, clock, localization: { getLocale: () => locale }, repository: createMemoryRepository(diary) },
     { format: 'report', range: RANGE, includesNotes: false, textContext, ...task },
   );
   return device.files.share.mock.calls[0][0];
@@ -117,6 +120,34 @@ describe('report', () => {
     expect(text).toContain('Too few entries to compare: Cat');
   });
 
+  test('names an untested allergen beside the findings', async () => {
+    const [summary] = (await createReportText(DIARIES.mixed, { range: LONG_RANGE })).split('Symptoms over time');
+
+    expect(summary).toMatch(/exposure to Egg.*Too few entries to compare: Peanut/);
+  });
+
+  test('states the delay of a delayed reaction', async () => {
+    expect(await createReportText(DIARIES.delayed, { range: LONG_RANGE })).toContain('Clearest 6–24 hours later.');
+  });
+
+  test('names the window of a delayed reaction in the table', async () => {
+    expect(await createReportText(DIARIES.delayed, { range: LONG_RANGE })).toMatch(/Consistent pattern \(6–24 h\)/);
+  });
+
+  test('states no delay when the window with the largest effect has lower ratings', async () => {
+    const text = await createReportText(DIARIES.lowerLater, { range: LONG_RANGE });
+
+    expect(text).toMatch(/higher after exposure to Egg \(\w+ link\) Could be chance/);
+    expect(text).not.toContain('Clearest');
+  });
+
+  test('does not leave the evidence blank for an allergen that a consistent pattern also names', async () => {
+    const text = await createReportText(DIARIES.milkOrLactose, { range: LONG_RANGE });
+
+    expect(text).toContain('exposure to Lactose or Milk');
+    expect(text).toMatch(/Milk ?\d+ \/ \d+[^A-Z]*Can’t be told apart from Lactose/);
+  });
+
   test('has no script and refers to nothing outside itself', async () => {
     expect((await createFile(createTriggerDiary('cat'))).text).not.toMatch(
       /<script|<link|<img|src=|href=|url\(|@import|https?:/,
@@ -189,6 +220,25 @@ describe('CSV', () => {
 
     expect(row).toBe('2027-04-22;09:00;UTC+02:00;Essen;Müsli;;1,5;Portion;Zu Hause;;');
   });
+
+  test.each([
+    ['en', 'en', ',', ';1,125;'],
+    ['en', 'de', ',', ';1,125;'],
+    ['es', 'es', '.', ',1.125,'],
+    ['es', 'es', ',', ';1,125;'],
+    ['es', 'en', '.', ';1,125;'],
+    ['fr', 'en', '.', ';1,125;'],
+  ])(
+    'in %s, on a phone in %s with the separator "%s", writes %s',
+    async (language, languageCode, decimalSeparator, expected) => {
+      const foods = [createFood(TODAY, '09:00', 'Toast', { amount: 1.125 })];
+      const deviceLocale = { languageCodes: [languageCode], decimalSeparator };
+
+      const [, row] = await createCsvLines({ foods }, { language, deviceLocale });
+
+      expect(row).toContain(expected);
+    },
+  );
 
   test('covers its range only', async () => {
     const foods = [createFood(DAY_BEFORE_RANGE, '23:59', 'Paella'), createFood(RANGE.startDate, '00:00', 'Toast')];

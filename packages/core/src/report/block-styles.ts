@@ -62,7 +62,7 @@ export const BLOCK_STYLES = html`<style>
     fill: var(--primary);
   }
   .strip-label {
-    margin: 0.5em 0 0.1em 3.1%;
+    margin: 0.75em 0 0 3.1%;
     color: var(--onSurfaceVariant);
     font-size: 0.78em;
   }

@@ -25,12 +25,13 @@ function describeMeanBars(context: TextContext, bars: MeanBar[]): string {
 }
 
 /** Horizontal bars on the rating scale. It is laid out by column, so that the longest label sets where bars start. */
-export function MeanBars({ bars }: { bars: MeanBar[] }): ReactElement {
+export function MeanBars({ bars, hidesCounts }: { bars: MeanBar[]; hidesCounts?: boolean }): ReactElement {
   const context = useTextContext();
   const { colors } = useTheme();
   const renderColumn = (renderCell: (bar: MeanBar) => ReactElement): ReactElement => (
     <View style={styles.column}>{bars.map(renderCell)}</View>
   );
+  const showsCounts = !hidesCounts && bars.every(({ entryCount }) => entryCount !== undefined);
   const textProps = { isCompact: true, numberOfLines: 1, style: styles.text };
 
   return (
@@ -58,7 +59,7 @@ export function MeanBars({ bars }: { bars: MeanBar[] }): ReactElement {
           {formatMean(context, mean)}
         </AppText>
       ))}
-      {bars.every(({ entryCount }) => entryCount !== undefined) &&
+      {showsCounts &&
         renderColumn(({ label, entryCount }) => (
           <AppText
             key={label}

@@ -10,12 +10,19 @@ export interface MeanBar {
   isReference?: boolean;
 }
 
-/** Returns the bars "With" and "Without". A group without entries has no bar. */
-export function listComparisonBars({ t }: TextContext, { test, control }: Comparison, hasCounts = false): MeanBar[] {
-  return [
-    { ...test, label: t('analysis.charts.with'), isReference: false },
-    { ...control, label: t('analysis.charts.without'), isReference: true },
-  ].flatMap(({ mean, count, ...bar }) =>
-    mean === null ? [] : { ...bar, mean, entryCount: hasCounts ? count : undefined },
-  );
+const GROUP_NAMES = {
+  exposure: { test: 'with', control: 'without' },
+  // Beside both a medication and an allergen, "With" could refer to either.
+  treatment: { test: 'treated', control: 'untreated' },
+} as const;
+
+export type ComparisonType = keyof typeof GROUP_NAMES;
+
+/** Returns the bars of the test and the control group. A group without entries has no bar. */
+export function listComparisonBars({ t }: TextContext, comparison: Comparison, type: ComparisonType): MeanBar[] {
+  return (['test', 'control'] as const).flatMap((group) => {
+    const { mean, count } = comparison[group];
+    const label = t(`analysis.charts.${GROUP_NAMES[type][group]}`);
+    return mean === null ? [] : { label, mean, entryCount: count, isReference: group === 'control' };
+  });
 }

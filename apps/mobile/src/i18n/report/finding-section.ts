@@ -37,13 +37,27 @@ function explainMissingFindings({ t }: TextContext, { analysis }: ReportData): P
   return { type: 'paragraph', heading: t('report.findings.untested'), text };
 }
 
+/** Names the allergens of the range without a tested pair, so that their absence is not read as a result. */
+function describeUntestedAllergens({ t, catalog }: TextContext, { records, analysis }: ReportData): string | undefined {
+  const untestedIds = new Set([
+    ...records.exposures.map(({ allergenId }) => allergenId),
+    ...records.foods.flatMap(({ allergenIds }) => allergenIds),
+  ]);
+  for (const { allergenId, comparison } of analysis.triggers) {
+    if (comparison.isSufficient) untestedIds.delete(allergenId);
+  }
+  if (untestedIds.size === 0) return undefined;
+  return `${t('report.findings.untestedAllergens')} ${[...untestedIds].map(catalog.getAllergenName).join(', ')}`;
+}
+
 export function createFindingSection(
   context: TextContext,
   data: ReportData,
   findings: TriggerFinding[],
 ): ReportSection {
   const title = context.t('report.findings.title');
-  if (findings.length === 0) return { title, blocks: [explainMissingFindings(context, data)] };
+  const footnote = describeUntestedAllergens(context, data);
+  if (findings.length === 0) return { title, blocks: [explainMissingFindings(context, data)], footnote };
   const blocks = findings.map((finding) => createFindingBlock(context, data, finding));
-  return { title, description: context.t('report.findings.description'), blocks };
+  return { title, description: context.t('report.findings.description'), blocks, footnote };
 }

@@ -41,21 +41,6 @@ function getCohensD({ comparison }: ComparedPair): number {
   return comparison.effect?.cohensD ?? 0;
 }
 
-/** Names the allergens of the range that no row covers, so that their absence is not read as a result. */
-function describeUntestedAllergens(
-  { t, catalog }: TextContext,
-  { records }: ReportData,
-  testedPairs: TriggerPair[],
-): string | undefined {
-  const untestedIds = new Set([
-    ...records.exposures.map(({ allergenId }) => allergenId),
-    ...records.foods.flatMap(({ allergenIds }) => allergenIds),
-  ]);
-  for (const { allergenId } of testedPairs) untestedIds.delete(allergenId);
-  if (untestedIds.size === 0) return undefined;
-  return `${t('report.table.untested')} ${[...untestedIds].map(catalog.getAllergenName).join(', ')}`;
-}
-
 function createTriggerTable(context: TextContext, symptomName: string, pairs: TriggerPair[]): TableBlock {
   const { t, catalog } = context;
   return {
@@ -79,13 +64,9 @@ function createTriggerTable(context: TextContext, symptomName: string, pairs: Tr
 
 export function createTriggerTableSection(context: TextContext, data: ReportData): ReportSection {
   const { t } = context;
-  const title = t('report.table.title');
   const pairs = data.analysis.triggers
     .filter(({ comparison }) => comparison.isSufficient)
     .sort((left, right) => getCohensD(right) - getCohensD(left));
-  const footnote = describeUntestedAllergens(context, data, pairs);
-  if (pairs.length === 0) return { title, blocks: footnote ? [{ type: 'paragraph', text: footnote }] : [] };
-
   const tables = data.analysis.fieldIds.map((fieldId) =>
     createTriggerTable(
       context,
@@ -94,10 +75,9 @@ export function createTriggerTableSection(context: TextContext, data: ReportData
     ),
   );
   return {
-    title,
+    title: t('report.table.title'),
     description: `${getMultipleTestingNote(context, pairs.length)} ${t('report.table.description')}`,
     blocks: tables.filter(({ rows }) => rows.length > 0),
-    footnote,
   };
 }
 

@@ -22,7 +22,8 @@ export function AnalysisScreen(): ReactElement {
   const { tab, allergenId, medicationId } = useAnalysisStore();
   const query = useAnalysis({ skipsMedicationPairs: tab === 'triggers' });
   const result = query.data;
-  const filter = getActiveFilter({ allergenId, medicationId }, result?.analysis);
+  const selectedFilter = { allergenId, medicationId };
+  const filter = result ? getActiveFilter(selectedFilter, result.analysis) : selectedFilter;
   const content = useListContent(result && { context, result, filter });
   const hasMedicationResults = tab === 'medication' && Boolean(result?.analysis.medicationIds.length);
 

@@ -27,13 +27,15 @@ export function FilterChip({
   const options = ids
     .map((id) => ({ value: id, label: getName(id) }))
     .sort((left, right) => left.label.localeCompare(right.label));
+  // The name of a deleted item is empty.
+  const selectedName = selectedId === undefined ? '' : getName(selectedId);
   return (
     <>
       <Chip
-        label={selectedId === undefined ? placeholder : getName(selectedId)}
+        label={selectedName || placeholder}
         accessibilityHint={title}
         trailingIcon="chevron-down"
-        isSelected={selectedId !== undefined}
+        isSelected={selectedName !== ''}
         disabled={ids.length === 0}
         onPress={() => setIsOpen(true)}
       />

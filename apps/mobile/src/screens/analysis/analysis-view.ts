@@ -21,10 +21,10 @@ export interface ListContent {
 }
 
 /** Drops the ids that `analysis` lacks, as after a change of range or a deletion. */
-export function getActiveFilter({ allergenId, medicationId }: AnalysisFilter, analysis?: Analysis): AnalysisFilter {
+export function getActiveFilter({ allergenId, medicationId }: AnalysisFilter, analysis: Analysis): AnalysisFilter {
   return {
-    allergenId: analysis?.allergenIds.find((id) => id === allergenId),
-    medicationId: analysis?.medicationIds.find((id) => id === medicationId),
+    allergenId: analysis.allergenIds.find((id) => id === allergenId),
+    medicationId: analysis.medicationIds.find((id) => id === medicationId),
   };
 }
 

@@ -42,6 +42,7 @@ export function FindingList({ result, pair }: { result: AnalysisResult; pair: Tr
           {days.length > 0 && <Section title={context.t('analysis.finding.days.title')} />}
         </View>
       }
+      windowSize={5}
       contentContainerStyle={styles.content}
     />
   );

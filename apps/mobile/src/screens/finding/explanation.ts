@@ -69,6 +69,6 @@ export function explainPair(context: TextContext, analysis: Analysis, pair: Trig
   return {
     title: t('analysis.finding.why.uncertain'),
     facts: [t('analysis.finding.points.higher')],
-    caveats: [...caveats, t('analysis.finding.points.failedCheck')],
+    caveats: [...caveats, t('analysis.finding.points.failedCheck'), t('analysis.finding.points.unlogged')],
   };
 }

@@ -1,6 +1,6 @@
 import type { MedicationPair, TriggerPair } from '@catkin/core';
 import type { ComponentProps, ReactElement } from 'react';
-import { listComparisonBars } from '../../../components/charts/mean-bar';
+import { listComparisonBars, type ComparisonType } from '../../../components/charts/mean-bar';
 import {
   findSharedPattern,
   formatGroupProgress,
@@ -29,12 +29,13 @@ type CellProps = Omit<ComponentProps<typeof ChartCell>, 'bars'> & { key: string 
 function listChartRows<Pair extends TriggerPair | MedicationPair>(
   { context, result }: AnalysisView,
   pairs: Pair[],
+  comparisonType: ComparisonType,
   getCellProps: (pair: Pair) => CellProps,
 ): ReactElement[] {
   const createCell = (pair: Pair): ReactElement => {
     const { key, ...props } = getCellProps(pair);
     if (pair.comparison.isSufficient) {
-      return <ChartCell key={key} {...props} bars={listComparisonBars(context, pair.comparison, true)} />;
+      return <ChartCell key={key} {...props} bars={listComparisonBars(context, pair.comparison, comparisonType)} />;
     }
     const progress = formatGroupProgress(context, getProgressCount(pair));
     return (
@@ -58,7 +59,7 @@ function listChartRows<Pair extends TriggerPair | MedicationPair>(
 
 export function listDetailedTriggerRows(view: AnalysisView): ReactElement[] {
   const { triggers } = view.result.analysis;
-  return listChartRows(view, listTriggerPairs(view), (pair) => {
+  return listChartRows(view, listTriggerPairs(view), 'exposure', (pair) => {
     const label = getTableEvidenceLabel(view.context, pair, triggers);
     const isUncertain =
       ['tentative', 'confounded'].includes(pair.evidence) || findSharedPattern(triggers, pair) !== undefined;
@@ -73,7 +74,7 @@ export function listDetailedTriggerRows(view: AnalysisView): ReactElement[] {
 }
 
 export function listDetailedMedicationRows(view: AnalysisView): ReactElement[] {
-  const chartRows = listChartRows(view, listMedicationPairs(view), (pair) => ({
+  const chartRows = listChartRows(view, listMedicationPairs(view), 'treatment', (pair) => ({
     key: createKey(pair.medicationId, pair.allergenId),
     title: formatTreatment(view.context, pair),
   }));

@@ -1,14 +1,13 @@
-import type { Comparison } from '@catkin/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { listComparisonBars } from '../../../components/charts/mean-bar';
+import type { MeanBar } from '../../../components/charts/mean-bar';
 import { MeanBars } from '../../../components/charts/MeanBars';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { SPACING } from '../../../constants/layout';
-import { useTextContext } from '../../../hooks/use-text-context';
 import type { TextSegment } from '../../../i18n/text-segments';
 import { Sentence } from '../Sentence';
 
@@ -16,19 +15,18 @@ interface FindingCardProps {
   sentence: TextSegment[];
   caveat: string | null;
   delay?: string | null;
-  /** Drawn as bars. A card without it is a lesser finding, with a dashed outline and smaller text. */
-  comparison?: Comparison;
+  /** A card without bars is a lesser finding, with a dashed outline and smaller text. */
+  bars?: MeanBar[];
   onPress?: () => void;
 }
 
-export function FindingCard({ sentence, caveat, delay, comparison, onPress }: FindingCardProps): ReactElement {
-  const context = useTextContext();
-  const bars = comparison && listComparisonBars(context, comparison);
+export function FindingCard({ sentence, caveat, delay, bars, onPress }: FindingCardProps): ReactElement {
+  const { t } = useTranslation();
   const remarks = [caveat, delay].filter(Boolean);
   const card = (
     <Card variant={bars ? 'plain' : 'dashed'}>
       <Sentence segments={sentence} variant={bars ? 'large' : 'body'} />
-      {bars && <MeanBars bars={bars} />}
+      {bars && <MeanBars bars={bars} hidesCounts />}
       {remarks.length > 0 && (
         <View style={styles.footer}>
           <View style={styles.remarks}>
@@ -46,7 +44,7 @@ export function FindingCard({ sentence, caveat, delay, comparison, onPress }: Fi
   if (!onPress) return card;
 
   return (
-    <Touchable accessibilityHint={context.t('analysis.openDetails')} onPress={onPress}>
+    <Touchable accessibilityHint={t('analysis.openDetails')} onPress={onPress}>
       {card}
     </Touchable>
   );

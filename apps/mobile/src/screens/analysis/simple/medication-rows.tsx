@@ -1,5 +1,6 @@
 import { listMedicationFindings, type MedicationFinding } from '@catkin/core';
 import type { ReactElement } from 'react';
+import { listComparisonBars } from '../../../components/charts/mean-bar';
 import { getMedicationCaveat, getMedicationSentence } from '../../../i18n/analysis-text';
 import { getSymptomName } from '../../../services/analysis-service';
 import { createKey, listAllergyIds, type AnalysisView } from '../analysis-view';
@@ -18,7 +19,7 @@ function createFindingRow({ context, result }: AnalysisView, finding: Medication
     <FindingCard
       sentence={getMedicationSentence(context, finding, getSymptomName(result, fieldId))}
       caveat={getMedicationCaveat(context, finding)}
-      comparison={finding.outcome === 'helps' ? comparison : undefined}
+      bars={finding.outcome === 'helps' ? listComparisonBars(context, comparison, 'treatment') : undefined}
     />,
   );
 }

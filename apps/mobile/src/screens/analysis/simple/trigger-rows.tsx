@@ -1,5 +1,6 @@
 import { listTriggerFindings, type FindingSection, type TriggerFinding } from '@catkin/core';
 import type { ReactElement } from 'react';
+import { listComparisonBars } from '../../../components/charts/mean-bar';
 import { EmptyState } from '../../../components/EmptyState';
 import { formatDelay, getShownDelay, getTriggerCaveat, getTriggerSentence } from '../../../i18n/analysis-text';
 import { getSymptomName } from '../../../services/analysis-service';
@@ -19,7 +20,7 @@ function createFindingRow({ context, result }: AnalysisView, finding: TriggerFin
       sentence={getTriggerSentence(context, finding, getSymptomName(result, pair.fieldId))}
       caveat={getTriggerCaveat(context, finding)}
       delay={delay && formatDelay(context, delay)}
-      comparison={section === 'consistent' ? finding.comparison : undefined}
+      bars={section === 'consistent' ? listComparisonBars(context, finding.comparison, 'exposure') : undefined}
       onPress={() => openFinding(pair)}
     />,
   );
