@@ -15,7 +15,7 @@ export function createBrowserCapabilities(namespace: string): Omit<AppDependenci
     files: browserFiles,
     haptics: { playStep: () => {}, playError: () => {} },
     screenPrivacy: { setEnabled: async () => {} },
-    screenReader: { focusElement: () => {} },
+    screenReader: { isEnabled: async () => false, focusElement: () => {} },
     secureStore: {
       get: async (key) => localStorage.getItem(`${namespace}/${key}`),
       set: async (key, value) => localStorage.setItem(`${namespace}/${key}`, value),

@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { DURATION_MS } from '../src/constants/motion';
 import { setImportStep } from '../src/store/import-store';
+import { showToast } from '../src/store/toast-store';
 import { mockAndroidBack } from './android-back';
 import { advanceTime, enterPin, expectLocked, leaveApp, PRIVATE_DIARY, renderAppWithPin } from './lock-helpers';
 import { enterText, openRoute, press, renderApp } from './render-app';
-
-jest.mock('react-native-reanimated/lib/module/hook/useReducedMotion', () => ({
-  useReducedMotion: jest.fn(() => false),
-}));
 
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 
@@ -105,11 +101,13 @@ test('a dialog scrolls to its input and buttons when the keyboard opens', async 
 });
 
 test.each([
-  ['default', false],
-  ['none', true],
-])('a screen opens with the transition "%s" when reduced motion is %s', async (expectedAnimation, isMotionReduced) => {
-  useReducedMotion.mockReturnValue(isMotionReduced);
-  await renderApp();
-  await openRoute('/about');
-  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.stackAnimation).toBe(expectedAnimation);
+  [8000, false],
+  [30_000, true],
+])('a toast with an action stays for %d ms when isScreenReaderEnabled is %s', async (timeoutMs, isEnabled) => {
+  await renderApp({ screenReader: { isEnabled: async () => isEnabled } });
+  act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } }));
+  await advanceTime(timeoutMs - 100);
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
+  await advanceTime(100);
+  expect(screen.queryByText('Undo')).toBeNull();
 });

@@ -3,30 +3,35 @@ import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
+import { useDiaryQuery } from '../hooks/use-diary-query';
 import { createThemedStyles } from '../hooks/use-theme';
-import { hideToast, useToastStore } from '../store/toast-store';
+import { hideToast, useToastStore, type Toast } from '../store/toast-store';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const TIMEOUT_MS = { message: 4000, actionOrError: 8000 };
+const TIMEOUT_MS = { message: 4000, actionOrError: 8000, screenReaderAction: 30_000 };
 /** Clears the tab bar and a form's Save button. */
 const BOTTOM_OFFSET = 80;
+
+function getTimeoutMs({ action, isError }: Toast, hasScreenReader?: boolean): number {
+  // A screen reader has to step through the whole screen to reach the action.
+  if (action && hasScreenReader) return TIMEOUT_MS.screenReaderAction;
+  return action || isError ? TIMEOUT_MS.actionOrError : TIMEOUT_MS.message;
+}
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const { data: hasScreenReader } = useDiaryQuery(['hasScreenReader'], ({ screenReader }) => screenReader.isEnabled());
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(
-      hideToast,
-      toast.action || toast.isError ? TIMEOUT_MS.actionOrError : TIMEOUT_MS.message,
-    );
+    const timeout = setTimeout(hideToast, getTimeoutMs(toast, hasScreenReader));
     return () => clearTimeout(timeout);
-  }, [toast]);
+  }, [toast, hasScreenReader]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;

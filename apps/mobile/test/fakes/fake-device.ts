@@ -42,7 +42,7 @@ export function createFakeDevice() {
       getLocale: () => ({ languageCodes: ['en'], regionCode: 'GB', decimalSeparator: '.', uses24HourClock: true }),
     },
     screenPrivacy: { setEnabled: jest.fn(async () => {}) },
-    screenReader: { focusElement: jest.fn() },
+    screenReader: { isEnabled: async () => false, focusElement: jest.fn() },
     secureStore: createSecureStore(),
     TimePicker: FakeTimePicker,
   };
