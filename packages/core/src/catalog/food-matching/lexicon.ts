@@ -54,6 +54,11 @@ export function getCatalogLexicon(language: Language): Lexicon {
   return getCachedLexicon(catalogLexicons, language, buildCatalogIndex);
 }
 
+/** Returns the foods that `name` lists, without remarks: "Lamb / mutton (roast)" names lamb and mutton. */
+function splitName(name: string): string[] {
+  return name.replace(/\(.*?\)/g, '').split(/[,;/]/);
+}
+
 /** Returns `name` and its singular forms, since people name an allergen "Blueberries" and a meal "blueberry pie". */
 function listNameForms(name: string, language: Language): string[] {
   const words = splitWords(normalizeSpelling(name, language));
@@ -69,7 +74,7 @@ function listNameForms(name: string, language: Language): string[] {
 export function buildCustomLexicon(language: Language, customAllergens: Allergen[]): Lexicon {
   const index = new TermIndex(language, language);
   for (const { id, customName = '', keywords } of customAllergens) {
-    const forms = [customName, ...keywords].flatMap((name) => listNameForms(name, language));
+    const forms = [...splitName(customName), ...keywords].flatMap((name) => listNameForms(name, language));
     index.addTerms(forms, { allergenIds: [id], isIngredient: true });
   }
   return [index, ...getCachedLexicon(grammarLexicons, language, buildGrammarIndex)];

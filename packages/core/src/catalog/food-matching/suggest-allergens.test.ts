@@ -91,6 +91,9 @@ describe('custom allergens', () => {
     ['a plural of its name', 'Dátil', 'dátiles', 'es'],
     ['a compound', 'Vanille', 'Vanillekipferl', 'de'],
     ['a name of several words', 'Pink pepper', 'steak with pink pepper', 'en'],
+    ['a name with a number', 'E330', 'lemonade (E 330)', 'en'],
+    ['one of the foods that a name lists', 'Lamb / mutton', 'lamb chops', 'en'],
+    ['a name without its remark', 'Quinoa (white)', 'quinoa salad', 'en'],
     ['a name in another script', 'гречка', 'гречка with milk', 'en'],
   ])('matches %s', (_, name, product, language) => {
     expect(suggestAllergenIds(product, language, [createCustomAllergen(name)])).toContain('custom');
@@ -103,6 +106,8 @@ describe('custom allergens', () => {
   it.each([
     ['a negated name', 'Dill', 'Salat ohne Dill', 'de'],
     ['a false friend', 'Lauch', 'Knoblauch', 'de'],
+    ['a name without its number', 'Red 40', 'red pepper', 'en'],
+    ['a short name inside a word', 'Rum', 'Rumpsteak', 'de'],
     ['a name without letters', '???', 'toast', 'en'],
   ])('does not match %s', (_, name, product, language) => {
     expect(suggestAllergenIds(product, language, [createCustomAllergen(name)])).not.toContain('custom');

@@ -1,8 +1,8 @@
 import { foldText, type Language } from '../../diary';
 import type { Grammar } from './types';
 
-/** A word, a list separator, or the hyphen that ends a word in "gluten- und laktosefrei". */
-const WORD_PATTERN = /[a-z\u00f8\u0100-\u1fff\u3040-\ud7af]+|[,;&+/()]|-(?=[ ,/])/g;
+/** A word, a number, a list separator, or the hyphen that ends a word in "gluten- und laktosefrei". */
+const WORD_PATTERN = /[a-z\u00f8\u0100-\u1fff\u3040-\ud7af]+|\d+(?:[.,]\d+)?|[,;&+/()]|-(?=[ ,/])/g;
 const POSSESSIVE_PATTERN = /'s\b/g;
 /** "ae", "oe" and "ue" stand for umlauts, except where a compound continues with "ei" (Soja-eis). */
 const UMLAUT_DIGRAPH_PATTERN = /([aou])e(?!i)/g;
