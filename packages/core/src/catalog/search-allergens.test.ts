@@ -28,6 +28,37 @@ describe('searchAllergens', () => {
     expect(searchIds(query, language)[0]).toBe(expectedId);
   });
 
+  it.each([
+    ['oranges', 'en', 'citrus'],
+    ['Gurken', 'de', 'cucumber'],
+    ['chats', 'fr', 'cat'],
+    ['melocotones', 'es', 'peach'],
+  ])('finds the singular of %s', (query, language, expectedId) => {
+    expect(searchIds(query, language)[0]).toBe(expectedId);
+  });
+
+  it('reads a German digraph as an umlaut', () => {
+    expect(searchIds('Graeser', 'de')[0]).toBe('grass');
+  });
+
+  it.each([
+    ['allergic to peanuts', 'en', 'peanut'],
+    ['Hausstauballergie', 'de', 'house-dust-mite'],
+    ['Laktoseunverträglichkeit', 'de', 'lactose'],
+    ['allergie aux chats', 'fr', 'cat'],
+    ['alergia a los gatos', 'es', 'cat'],
+  ])('finds the cause of the condition "%s"', (query, language, expectedId) => {
+    expect(searchIds(query, language)[0]).toBe(expectedId);
+  });
+
+  it('does not list every allergen for a condition without a cause', () => {
+    expect(searchIds('allergic')).toEqual([]);
+  });
+
+  it('lists equal matches in catalogue order', () => {
+    expect(searchIds('hay fever').slice(0, 2)).toEqual(['birch', 'grass']);
+  });
+
   it.each(LANGUAGES)('ranks every allergen first for its own name in %s', (language) => {
     const firstIds = ALLERGENS.map((allergen) => searchIds(getAllergenName(allergen, language), language)[0]);
     expect(firstIds).toEqual(ALLERGENS.map(({ id }) => id));

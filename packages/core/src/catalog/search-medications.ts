@@ -2,12 +2,15 @@ import type { Language, Medication } from '../diary';
 import { getBrands, getMedicationTerms, type Brand } from './medications';
 import {
   ALIAS_PENALTY,
-  compareRankedItems,
   createTermRanker,
   getSearchText,
   NO_MATCH,
+  RANKS,
   rankTerms,
+  toSearchText,
+  type TermRanker,
 } from './search-ranking';
+import { TRANSLATIONS } from './translations';
 
 export interface MedicationMatch {
   medication: Medication;
@@ -17,22 +20,28 @@ export interface MedicationMatch {
 
 interface RankedMatch extends MedicationMatch {
   rank: number;
-  sortKey: string;
 }
 
-function rankMedication(medication: Medication, rankTerm: (term: string) => number, language: Language): RankedMatch {
-  const terms = getMedicationTerms(medication, language);
-  let best: RankedMatch = { medication, rank: rankTerms(terms, rankTerm), sortKey: getSearchText(terms[0]) };
+/** Also matches a name that `queryText` continues with a strength or a maker, as in "Cetirizin Hexal 10 mg". */
+function createNameRanker(queryText: string, language: Language): TermRanker {
+  const rankTerm = createTermRanker(queryText, language);
+  return (name) => (queryText.startsWith(`${getSearchText(name)} `) ? RANKS.indirect : rankTerm(name));
+}
+
+function rankMedication(medication: Medication, rankName: TermRanker, language: Language): RankedMatch {
+  let best: RankedMatch = { medication, rank: rankTerms(getMedicationTerms(medication, language), rankName) };
   for (const brand of getBrands(medication)) {
-    const rank = rankTerm(brand.name) + ALIAS_PENALTY;
-    if (rank < best.rank) best = { ...best, brand, rank };
+    const rank = rankName(brand.name) + ALIAS_PENALTY;
+    if (rank < best.rank) best = { medication, brand, rank };
   }
-  return best;
+  if (best.rank !== NO_MATCH) return best;
+  const classTerms = TRANSLATIONS[language].medicationClasses[medication.class];
+  return { medication, rank: RANKS.indirect + rankTerms(classTerms, rankName) };
 }
 
 /**
- * Returns one match for each medication whose generic or brand name matches `query`.
- * Those in `recentIds` come first, in that order, and the others follow best first.
+ * Returns one match for each medication whose generic name, brand name or class matches `query`.
+ * Those in `recentIds` come first, in that order. The others follow best first, then in the order of `medications`.
  */
 export function searchMedications(
   medications: readonly Medication[],
@@ -40,14 +49,14 @@ export function searchMedications(
   language: Language,
   recentIds: readonly string[] = [],
 ): MedicationMatch[] {
-  const rankTerm = createTermRanker(query);
+  const rankName = createNameRanker(toSearchText(query), language);
   const getRecencyIndex = ({ medication }: MedicationMatch): number => {
     const index = recentIds.indexOf(medication.id);
     return index === -1 ? recentIds.length : index;
   };
   return medications
-    .map((medication) => rankMedication(medication, rankTerm, language))
+    .map((medication) => rankMedication(medication, rankName, language))
     .filter(({ rank }) => rank !== NO_MATCH)
-    .sort((first, second) => getRecencyIndex(first) - getRecencyIndex(second) || compareRankedItems(first, second))
+    .sort((first, second) => getRecencyIndex(first) - getRecencyIndex(second) || first.rank - second.rank)
     .map(({ medication, brand }) => ({ medication, brand }));
 }

@@ -1,4 +1,4 @@
-import type { Language } from '../diary';
+import type { Language, MedicationClass } from '../diary';
 import de from './locales/de.json';
 import en from './locales/en.json';
 import es from './locales/es.json';
@@ -9,6 +9,8 @@ interface CatalogTranslation {
   allergens: Record<string, string[]>;
   /** By medication id: the display name, followed by its search synonyms. */
   medications: Record<string, string[]>;
+  /** Search terms that find every medication of a class. */
+  medicationClasses: Record<MedicationClass, string[]>;
   symptoms: Record<string, string>;
   crossReactionReasons: Record<string, string>;
 }
