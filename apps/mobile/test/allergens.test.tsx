@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCustomAllergen, createExposure, createField, createFood, TODAY, YESTERDAY } from './records';
 import { enterText, flushUpdates, press, renderApp } from './render-app';
 
@@ -245,6 +245,36 @@ describe('linking past meals', () => {
   test('is not offered without a matching meal', async () => {
     await addEgg({ foods: [createFood(TODAY, '08:00', 'Apple')] });
     expect(screen.getByRole('button', { name: REMOVE })).toBeOnTheScreen();
+  });
+
+  async function startLongSearch() {
+    const manyFoods = Array.from({ length: 301 }, (_, index) => createFood(TODAY, '08:00', `Omelette ${index}`));
+    const { repository } = await renderApp({ url: '/allergen/egg', diary: { foods: manyFoods } });
+    await press(ADD);
+    // Unlike press, this does not advance the timers that the search yields to.
+    fireEvent.press(screen.getByRole('button', { name: ADD }));
+    await act(async () => {});
+    return repository;
+  }
+
+  const finishSearch = () => act(() => jest.advanceTimersByTimeAsync(100));
+
+  test('shows progress during a search of many products', async () => {
+    await startLongSearch();
+    expect(screen.getByRole('progressbar', { name: 'Checking past meals…' })).toBeOnTheScreen();
+  });
+
+  test('offers the matches of every batch', async () => {
+    await startLongSearch();
+    await finishSearch();
+    expect(screen.getByRole('button', { name: 'Link 301 meals' })).toBeOnTheScreen();
+  });
+
+  test('Cancel during the search adds nothing', async () => {
+    const repository = await startLongSearch();
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await finishSearch();
+    expect(await repository.list('userAllergens')).toEqual([]);
   });
 
   test('shows a long preview in pages', async () => {

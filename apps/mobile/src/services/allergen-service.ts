@@ -1,6 +1,7 @@
 import {
   formatTimestamp,
   groupUnlinkedMeals,
+  suggestsAllergen,
   type Allergen,
   type FoodEntry,
   type Language,
@@ -9,6 +10,10 @@ import {
 import type { Change } from '../db/repository';
 import type { AppDependencies } from './dependencies';
 import { planActiveFields } from './field-service';
+import { yieldToUi } from './yield-to-ui';
+
+/** About one frame of matching without a JIT. */
+const PRODUCTS_PER_BATCH = 100;
 
 export type CustomAllergenValues = Pick<
   Allergen,
@@ -18,6 +23,13 @@ export type CustomAllergenValues = Pick<
 export interface AllergenUsage {
   exposureCount: number;
   foodCount: number;
+}
+
+interface MealSearchOptions {
+  language: Language;
+  signal: AbortSignal;
+  /** Receives the completed share, from 0 to 1, between two batches. */
+  onProgress: (fraction: number) => void;
 }
 
 function planAllergenIds(food: FoodEntry, allergenIds: string[]): Change {
@@ -50,14 +62,27 @@ export function restoreUserAllergen({ repository }: AppDependencies, userAllerge
   return repository.put('userAllergens', userAllergen);
 }
 
-/** Returns the past meals whose names suggest `allergen`, grouped by product. */
+/**
+ * Returns the past meals whose names suggest `allergen`, grouped by product, without blocking the UI.
+ * Once `signal` is aborted, it resolves early with a partial result.
+ */
 export async function findUnlinkedMeals(
   { repository }: AppDependencies,
   allergen: Allergen,
-  language: Language,
+  { language, signal, onProgress }: MealSearchOptions,
 ): Promise<FoodEntry[][]> {
-  const canMatchFood = allergen.isCustom || allergen.category === 'food';
-  return canMatchFood ? groupUnlinkedMeals(await repository.list('foods'), allergen, language) : [];
+  if (!allergen.isCustom && allergen.category !== 'food') return [];
+  const groups = groupUnlinkedMeals(await repository.list('foods'), allergen.id);
+  const matchingGroups: FoodEntry[][] = [];
+  for (const [index, group] of groups.entries()) {
+    if (index > 0 && index % PRODUCTS_PER_BATCH === 0) {
+      onProgress(index / groups.length);
+      await yieldToUi();
+    }
+    if (signal.aborted) break;
+    if (suggestsAllergen(group[0].product, allergen, language)) matchingGroups.push(group);
+  }
+  return matchingGroups;
 }
 
 export function linkMeals({ repository }: AppDependencies, allergenId: string, foods: FoodEntry[]): Promise<void> {

@@ -2,11 +2,11 @@ import { foldText, type Allergen, type FoodEntry, type Language } from '../diary
 import { suggestAllergenIds } from './food-matching';
 
 /**
- * Returns the `foods` whose name suggests `allergen` and that are not linked to it, grouped by product.
+ * Returns the `foods` that are not linked to `allergenId`, grouped by product.
  * `foods` is in time order. The groups, and the entries within each, are newest first.
  */
-export function groupUnlinkedMeals(foods: FoodEntry[], allergen: Allergen, language: Language): FoodEntry[][] {
-  const unlinkedFoods = foods.filter((food) => !food.allergenIds.includes(allergen.id)).reverse();
+export function groupUnlinkedMeals(foods: FoodEntry[], allergenId: string): FoodEntry[][] {
+  const unlinkedFoods = foods.filter((food) => !food.allergenIds.includes(allergenId)).reverse();
   const groupsByProduct = new Map<string, FoodEntry[]>();
   for (const food of unlinkedFoods) {
     const foldedProduct = foldText(food.product);
@@ -14,9 +14,9 @@ export function groupUnlinkedMeals(foods: FoodEntry[], allergen: Allergen, langu
     group.push(food);
     groupsByProduct.set(foldedProduct, group);
   }
+  return [...groupsByProduct.values()];
+}
 
-  const customAllergens = allergen.isCustom ? [allergen] : [];
-  return [...groupsByProduct.values()].filter(([latestFood]) =>
-    suggestAllergenIds(latestFood.product, language, customAllergens).includes(allergen.id),
-  );
+export function suggestsAllergen(product: string, allergen: Allergen, language: Language): boolean {
+  return suggestAllergenIds(product, language, allergen.isCustom ? [allergen] : []).includes(allergen.id);
 }

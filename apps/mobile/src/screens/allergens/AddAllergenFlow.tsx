@@ -1,5 +1,5 @@
 import type { Allergen, FoodEntry } from '@catkin/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useTextContext } from '../../hooks/use-text-context';
 import { addUserAllergen, findUnlinkedMeals } from '../../services/allergen-service';
@@ -12,20 +12,36 @@ export function AddAllergenFlow({ allergen, onClose }: { allergen: Allergen; onC
   const { t, formatter } = useTextContext();
   const runWrite = useDiaryWrite();
   const [mealGroups, setMealGroups] = useState<FoodEntry[][]>();
+  const [searchFraction, setSearchFraction] = useState<number>();
+  const searchControllerRef = useRef<AbortController>(undefined);
+
+  // Closing the dialog during a long search cancels the addition.
+  useEffect(() => () => searchControllerRef.current?.abort(), []);
 
   async function addAllergen(fieldNames: string[]): Promise<void> {
     let unlinkedGroups: FoodEntry[][] = [];
-    const isAdded = await runWrite(async (dependencies) => {
+    const isWritten = await runWrite(async (dependencies) => {
+      searchControllerRef.current = new AbortController();
+      const { signal } = searchControllerRef.current;
+      const options = { language: formatter.language, signal, onProgress: setSearchFraction };
       // The read comes first, so that the error toast is right to say that nothing has changed.
-      unlinkedGroups = await findUnlinkedMeals(dependencies, allergen, formatter.language);
-      await addUserAllergen(dependencies, allergen.id, fieldNames);
+      unlinkedGroups = await findUnlinkedMeals(dependencies, allergen, options);
+      if (!signal.aborted) await addUserAllergen(dependencies, allergen.id, fieldNames);
     });
-    if (!isAdded) return;
+    setSearchFraction(undefined);
+    if (!isWritten || searchControllerRef.current?.signal.aborted) return;
     if (unlinkedGroups.length > 0) return setMealGroups(unlinkedGroups);
     showToast({ message: t('allergens.mine.added') });
     onClose();
   }
 
   if (mealGroups) return <LinkMealsSheet allergenId={allergen.id} mealGroups={mealGroups} onClose={onClose} />;
-  return <SymptomSuggestionsDialog allergen={allergen} onConfirm={addAllergen} onCancel={onClose} />;
+  return (
+    <SymptomSuggestionsDialog
+      allergen={allergen}
+      searchFraction={searchFraction}
+      onConfirm={addAllergen}
+      onCancel={onClose}
+    />
+  );
 }

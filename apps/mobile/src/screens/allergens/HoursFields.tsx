@@ -49,4 +49,5 @@ export function HoursFields({ texts, errors, onChange }: HoursFieldsProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });
+// A wider column gap would leave each input under 44 pt on a 320 pt screen.
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: SPACING.sm } });

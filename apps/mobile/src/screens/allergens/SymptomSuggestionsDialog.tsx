@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { ConfirmDialog } from '../../components/overlay/ConfirmDialog';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useReferenceData } from '../../hooks/use-reference-data';
 import { useTextContext } from '../../hooks/use-text-context';
 import { validateFieldName } from '../../services/field-service';
@@ -36,12 +37,15 @@ function listSuggestions(allergen: Allergen, fields: SymptomField[], language: L
 
 interface SymptomSuggestionsDialogProps {
   allergen: Allergen;
+  /** The progress of a long search of past meals, from 0 to 1, while one runs. */
+  searchFraction?: number;
   onConfirm: (fieldNames: string[]) => void;
   onCancel: () => void;
 }
 
 export function SymptomSuggestionsDialog({
   allergen,
+  searchFraction,
   onConfirm,
   onCancel,
 }: SymptomSuggestionsDialogProps): ReactElement {
@@ -51,12 +55,14 @@ export function SymptomSuggestionsDialog({
   const suggestions = listSuggestions(allergen, symptomFields, formatter.language);
   const options = suggestions.filter(({ fieldState }) => fieldState !== 'active');
   const activeNames = suggestions.filter(({ fieldState }) => fieldState === 'active').map(({ name }) => name);
+  const isSearching = searchFraction !== undefined;
 
   return (
     <ConfirmDialog
       title={t(options.length > 0 ? 'allergens.suggestions.title' : 'allergens.suggestions.allActiveTitle')}
       message={options.length > 0 ? t('allergens.suggestions.message') : undefined}
-      confirmLabel={t('allergens.mine.add')}
+      confirmLabel={t(isSearching ? 'allergens.meals.searching' : 'allergens.mine.add')}
+      isConfirmDisabled={isSearching}
       onConfirm={() => onConfirm(checkedNames)}
       onCancel={onCancel}
     >
@@ -68,6 +74,7 @@ export function SymptomSuggestionsDialog({
             title={name}
             detail={fieldState && t('allergens.suggestions.archived')}
             isChecked={checkedNames.includes(name)}
+            disabled={isSearching}
             onPress={() => setCheckedNames((names) => toggleItem(names, name))}
           />
         ))}
@@ -77,6 +84,7 @@ export function SymptomSuggestionsDialog({
           {t('allergens.suggestions.active', { names: activeNames.join(', ') })}
         </AppText>
       )}
+      {isSearching && <ProgressBar fraction={searchFraction} label={t('allergens.meals.searching')} />}
     </ConfirmDialog>
   );
 }
