@@ -11,6 +11,8 @@ export interface DateRange {
 
 export const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
+const DAY_MS = 86_400_000;
+
 /** Returns the date of `epochMs` in the device's time zone. */
 export function getDeviceDate(epochMs: number): LocalDate {
   return moment(epochMs).format(LOCAL_DATE_FORMAT);
@@ -24,8 +26,12 @@ export function countDays({ startDate, endDate }: DateRange): number {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days') + 1;
 }
 
+/** Counts in epoch milliseconds, because a moment for each of ten years' dates is slow without a JIT. */
 export function listDates(range: DateRange): LocalDate[] {
-  return Array.from({ length: countDays(range) }, (_, index) => addDays(range.startDate, index));
+  const startMs = Date.parse(range.startDate);
+  return Array.from({ length: countDays(range) }, (_, index) =>
+    new Date(startMs + index * DAY_MS).toISOString().slice(0, 10),
+  );
 }
 
 /** Returns the range of `dayCount` days that ends on `endDate`. */
