@@ -13,7 +13,7 @@ async function scrollToEnd(page) {
 }
 
 const waitForResult = (page, t) =>
-  page.getByRole('button', { name: t('analysis.filters.noAllergenFilter'), disabled: false }).waitFor();
+  page.getByRole('button', { name: t('analysis.filters.noAllergenFilter'), exact: true, disabled: false }).waitFor();
 
 async function captureLevels({ page, t, press, capture }) {
   await capture('simple');
@@ -66,6 +66,7 @@ defineScreenshots('analysis-first-week-medication', '/analysis?scenario=first-we
 });
 
 defineScreenshots('analysis-sheet', '/analysis?scenario=demo', async ({ page, t, press, capture }) => {
+  await waitForResult(page, t);
   await press(t('analysis.filters.noAllergenFilter'));
   await capture('filter');
   await page.getByRole('dialog').getByRole('radio').nth(1).click();
