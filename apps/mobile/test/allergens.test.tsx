@@ -228,6 +228,20 @@ describe('linking past meals', () => {
     expect(await listValues(repository, 'foods', 'allergenIds')).toEqual([['milk', 'egg'], [], ['egg'], []]);
   });
 
+  test('shows that it is linking until the write ends', async () => {
+    const repository = await addEgg();
+    jest.spyOn(repository, 'applyChanges').mockReturnValue(new Promise(() => {}));
+    await press('Link 3 meals');
+    expect(screen.getByRole('button', { name: 'Linking meals…' })).toBeDisabled();
+  });
+
+  test('a failed write keeps the offer open', async () => {
+    const repository = await addEgg();
+    jest.spyOn(repository, 'applyChanges').mockRejectedValue(new Error('SQLITE_FULL'));
+    await press('Link 3 meals');
+    expect(screen.getByRole('button', { name: 'Link 3 meals' })).toBeEnabled();
+  });
+
   test('declining changes no meal', async () => {
     const repository = await addEgg();
     await press('Don’t link');

@@ -8,8 +8,8 @@ import { DialogActions } from '../../components/overlay/DialogActions';
 import { Sheet } from '../../components/overlay/Sheet';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useTextContext } from '../../hooks/use-text-context';
-import { linkMeals, unlinkMeals } from '../../services/allergen-service';
 import { useUndoToast } from '../../hooks/use-undo-toast';
+import { linkMeals, unlinkMeals } from '../../services/allergen-service';
 import { toggleItem } from './toggle-item';
 
 /** A sheet is not virtualised, and years of meals can hold hundreds of matching products. */
@@ -28,10 +28,14 @@ export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsShe
   const showUndoToast = useUndoToast();
   const [checkedGroups, setCheckedGroups] = useState(mealGroups);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [isLinking, setIsLinking] = useState(false);
   const checkedFoods = checkedGroups.flat();
 
   async function linkCheckedFoods(): Promise<void> {
-    if (!(await runWrite((dependencies) => linkMeals(dependencies, allergenId, checkedFoods)))) return;
+    setIsLinking(true);
+    const isLinked = await runWrite((dependencies) => linkMeals(dependencies, allergenId, checkedFoods));
+    setIsLinking(false);
+    if (!isLinked) return;
     const foodIds = new Set(checkedFoods.map(({ id }) => id));
     showUndoToast(t('allergens.meals.linked', { count: foodIds.size }), (dependencies) =>
       unlinkMeals(dependencies, allergenId, foodIds),
@@ -39,7 +43,10 @@ export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsShe
     onClose();
   }
 
-  const footer = (
+  // Thousands of meals take seconds to write, and the transaction cannot be cancelled.
+  const footer = isLinking ? (
+    <Button disabled label={t('allergens.meals.linking')} />
+  ) : (
     <DialogActions
       confirmLabel={t('allergens.meals.link', { count: checkedFoods.length })}
       cancelLabel={t('allergens.meals.skip')}
@@ -65,6 +72,7 @@ export function LinkMealsSheet({ allergenId, mealGroups, onClose }: LinkMealsShe
               date: formatter.formatDate(getLocalDate(group[0].timestamp), 'dayMonthYear'),
             })}
             isChecked={checkedGroups.includes(group)}
+            disabled={isLinking}
             onPress={() => setCheckedGroups((groups) => toggleItem(groups, group))}
           />
         ))}

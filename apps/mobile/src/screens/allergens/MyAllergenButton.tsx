@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useDiaryWrite } from '../../hooks/use-diary-write';
 import { useReferenceData } from '../../hooks/use-reference-data';
-import { removeUserAllergen, restoreUserAllergen } from '../../services/allergen-service';
 import { useUndoToast } from '../../hooks/use-undo-toast';
+import { removeUserAllergen, restoreUserAllergen } from '../../services/allergen-service';
 
 export function MyAllergenButton({ allergenId, onAdd }: { allergenId: string; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
