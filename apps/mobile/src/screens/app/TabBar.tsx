@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { TAB_BAR_PROPS } from '../../components/tab-bar-props';
 import { Touchable } from '../../components/Touchable';
 import { SIZE } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/use-theme';
@@ -15,9 +16,6 @@ export const TABS = [
   { routeName: 'settings', labelKey: 'settings', icon: 'settings' },
 ] as const;
 
-/** iOS maps neither `tablist` nor `tab`, but announces the children of a `tabbar` as tabs. Android rejects `tabbar`. */
-const TAB_BAR_ROLE: ViewProps = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View {...TAB_BAR_ROLE} collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View {...TAB_BAR_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'onSurfaceVariant';
