@@ -38,7 +38,7 @@ defineScreenshots('exposure-form', '/log/exposure?scenario=long-names', async ({
   await searchField.fill('Zzz');
   await press(t('common.actions.save'));
   await capture('no-results');
-  await searchField.fill('Bir');
+  await searchField.clear();
   await press(t('common.categories.pollen'));
   await capture('filled');
   await press(t('forms.exposure.repeat'), 'switch');

@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import BACKUP from '../fixtures/backup-v1.json';
 import { enterPin, leaveApp, renderAppWithPin } from '../lock-helpers';
 import { createCustomAllergen, createEntry, createField, TODAY } from '../records';
-import { enterText, flushUpdates, press } from '../render-app';
+import { enterText, openRoute, press } from '../render-app';
 import { editRecord, getRatingControl, openForm, rateSymptom, saveForm } from './form-helpers';
 
 const DRAFT_LABEL = /Continue your draft/;
@@ -33,11 +32,6 @@ async function fillInEntry() {
 async function editEntry() {
   await editRecord('Symptoms');
   await rateSymptom('Itching', 6);
-}
-
-async function openRoute(href) {
-  act(() => router.navigate(href));
-  await flushUpdates();
 }
 
 describe('the Day screen', () => {

@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.button + 2,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 2,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -2,6 +2,7 @@ import { FOOD_CONTEXTS, FOOD_UNITS } from '@catkin/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldError } from '../../../components/FieldError';
 import { PickerField } from '../../../components/select/PickerField';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../constants/layout';
@@ -32,6 +33,7 @@ export function FoodInputs({ form }: { form: FormState<'foods'> }): ReactElement
           <View style={styles.column}>
             <TextField
               selectTextOnFocus
+              isErrorTextHidden
               label={t('forms.food.amount')}
               inputMode="decimal"
               value={values.amountText}
@@ -49,6 +51,7 @@ export function FoodInputs({ form }: { form: FormState<'foods'> }): ReactElement
             />
           </View>
         </View>
+        <FieldError message={form.getError('amount')} />
       </FormField>
       <PickerField
         label={t('forms.food.context')}
