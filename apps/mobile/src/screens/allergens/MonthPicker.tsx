@@ -32,5 +32,5 @@ export function MonthPicker({
   );
 }
 
-// Four equal columns.
-const styles = StyleSheet.create({ month: { flexGrow: 1, minWidth: '22%' } });
+// Three equal columns. With four, French names and large text would wrap into uneven rows.
+const styles = StyleSheet.create({ month: { flexGrow: 1, minWidth: '30%' } });
