@@ -12,7 +12,7 @@ import type { AppDependencies } from './dependencies';
 import { planActiveFields } from './field-service';
 import { yieldToUi } from './yield-to-ui';
 
-/** About one frame of matching without a JIT. */
+/** One to three frames of matching without a JIT. */
 const PRODUCTS_PER_BATCH = 100;
 
 export type CustomAllergenValues = Pick<
