@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
+  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
@@ -50,7 +51,9 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {children}
+        </KeyboardAvoidingView>
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -137,6 +137,27 @@ describe.each([
     });
   });
 
+  describe('a transaction', () => {
+    const createPut = (record) => ({ action: 'put', type: 'foods', record });
+
+    it('stores the last of two puts of one id', async () => {
+      const lastFood = { ...foods[0], allergenIds: ['egg'] };
+      await repository.applyChanges([createPut({ ...foods[0], allergenIds: ['soy', 'fish'] }), createPut(lastFood)]);
+      expect(await repository.get('foods', lastFood.id)).toEqual(lastFood);
+    });
+
+    it('applies a put and a later delete of one id in order', async () => {
+      await repository.applyChanges([createPut(foods[0]), { action: 'delete', type: 'foods', id: foods[0].id }]);
+      expect(await repository.get('foods', foods[0].id)).toBeUndefined();
+    });
+
+    it('stores more records than one statement holds', async () => {
+      const newFoods = Array.from({ length: 1200 }, (_, index) => ({ ...foods[0], id: `new-${index}` }));
+      await repository.applyChanges(newFoods.map(createPut));
+      expect((await repository.list('foods')).filter(({ id }) => id.startsWith('new-'))).toEqual(newFoods);
+    });
+  });
+
   describe('queries', () => {
     it('select a range by wall-clock date, not by instant', async () => {
       expect(await repository.listInRange({ startDate: '2026-05-02', endDate: '2026-05-02' })).toEqual({

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS, type Settings } from './repository';
 import type { SqlDatabase } from './sql-database';
-import { upsertRow } from './write-rows';
+import { upsertRows } from './write-rows';
 
 export async function selectSettings(database: SqlDatabase): Promise<Settings> {
   const rows = await database.getAllAsync<{ name: string; json_value: string }>('SELECT * FROM settings', []);
@@ -9,7 +9,8 @@ export async function selectSettings(database: SqlDatabase): Promise<Settings> {
 
 export async function mergeSettings(database: SqlDatabase, settings: Partial<Settings>): Promise<void> {
   for (const [name, value] of Object.entries(settings)) {
-    if (value !== undefined) await upsertRow(database, 'settings', 'name', { name, json_value: JSON.stringify(value) });
+    if (value !== undefined)
+      await upsertRows(database, 'settings', 'name', [{ name, json_value: JSON.stringify(value) }]);
   }
 }
 

@@ -8,7 +8,7 @@ import { deleteSettings, mergeSettings, selectSettings } from './settings-table'
 import type { SqlDatabase } from './sql-database';
 import { TABLES } from './tables';
 import { NEWEST_FIRST } from './tables/table';
-import { applyChanges, deleteAllRecords, deleteRecord, insertDiary, putRecord } from './write-records';
+import { applyChanges, deleteAllRecords, deleteRecord, insertDiary, putRecords } from './write-records';
 
 export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>): Repository {
   const { read, write } = createConnection(openDatabase);
@@ -22,7 +22,7 @@ export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>)
       const [record] = await read((database) => selectRecords(database, type, selection));
       return record;
     },
-    put: (type, record) => write((database) => putRecord(database, type, record)),
+    put: (type, record) => write((database) => putRecords(database, type, [record])),
     delete: (type, id) => write((database) => deleteRecord(database, type, id)),
     applyChanges: (changes) => write((database) => applyChanges(database, changes)),
     replaceAll: (diary, settings, onProgress) =>

@@ -1,22 +1,29 @@
-import { RECORD_TYPES, type Diary, type RecordOf, type RecordType } from '@catkin/core';
+import { getRecordId, RECORD_TYPES, type Diary, type RecordOf, type RecordType } from '@catkin/core';
 import type { Change } from './repository';
 import type { SqlDatabase } from './sql-database';
 import { TABLES } from './tables';
-import { insertRows, splitIntoBatches, upsertRow } from './write-rows';
+import { insertRows, splitIntoBatches, upsertRows } from './write-rows';
 
 // Every function here expects an open transaction.
 
-export async function putRecord<Type extends RecordType>(
+/** Of several `records` with one id, the last is stored. */
+export async function putRecords<Type extends RecordType>(
   database: SqlDatabase,
   type: Type,
-  record: RecordOf<Type>,
+  records: RecordOf<Type>[],
 ): Promise<void> {
   const { name, idColumn, toRow, child } = TABLES[type];
-  const row = toRow(record);
-  await upsertRow(database, name, idColumn, row);
-  if (!child) return;
-  await database.runAsync(`DELETE FROM ${child.name} WHERE ${child.parentColumn} = ?`, [row[idColumn]]);
-  await insertRows(database, child.name, child.toRows(record));
+  const recordsById = new Map(records.map((record) => [getRecordId(record), record]));
+  for (const batch of splitIntoBatches([...recordsById.values()])) {
+    await upsertRows(database, name, idColumn, batch.map(toRow));
+    if (!child) continue;
+    const placeholders = batch.map(() => '?').join();
+    await database.runAsync(
+      `DELETE FROM ${child.name} WHERE ${child.parentColumn} IN (${placeholders})`,
+      batch.map(getRecordId),
+    );
+    await insertRows(database, child.name, batch.flatMap(child.toRows));
+  }
 }
 
 export async function deleteRecord(database: SqlDatabase, type: RecordType, id: string): Promise<void> {
@@ -24,10 +31,19 @@ export async function deleteRecord(database: SqlDatabase, type: RecordType, id: 
   await database.runAsync(`DELETE FROM ${name} WHERE ${idColumn} = ?`, [id]);
 }
 
+/** Consecutive puts of one type are written together, since linking past meals can change thousands. */
 export async function applyChanges(database: SqlDatabase, changes: Change[]): Promise<void> {
-  for (const change of changes) {
-    if (change.action === 'put') await putRecord(database, change.type, change.record);
-    else await deleteRecord(database, change.type, change.id);
+  let pendingRecords: RecordOf<RecordType>[] = [];
+  for (const [index, change] of changes.entries()) {
+    if (change.action === 'delete') {
+      await deleteRecord(database, change.type, change.id);
+      continue;
+    }
+    pendingRecords.push(change.record);
+    const nextChange = changes.at(index + 1);
+    if (nextChange?.action === 'put' && nextChange.type === change.type) continue;
+    await putRecords(database, change.type, pendingRecords);
+    pendingRecords = [];
   }
 }
 

@@ -28,12 +28,12 @@ export async function insertRows(
 }
 
 /**
- * An update keeps the row's `rowid`, and so its position in insertion order. `INSERT OR REPLACE` would not.
+ * `rows` must not be empty. An update keeps the row's `rowid`, and so its position in insertion order. `INSERT OR REPLACE` would not.
  * It leaves `keyColumn` unassigned, since assigning a key makes SQLite visit every row that refers to it.
  */
-export function upsertRow(database: SqlDatabase, tableName: string, keyColumn: string, row: Row): Promise<void> {
-  const assignments = Object.keys(row)
+export function upsertRows(database: SqlDatabase, tableName: string, keyColumn: string, rows: Row[]): Promise<void> {
+  const assignments = Object.keys(rows[0])
     .filter((column) => column !== keyColumn)
     .map((column) => `${column} = excluded.${column}`);
-  return insertRows(database, tableName, [row], `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join()}`);
+  return insertRows(database, tableName, rows, `ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments.join()}`);
 }

@@ -1,7 +1,11 @@
 import { createFormatter } from './formatter';
 import { formatChange, formatOddsRatio, formatPValue } from './statistics-text';
+import { createI18n } from './translations';
 
-const createContext = (language) => ({ formatter: createFormatter(language, { regionCode: 'GB' }) });
+const createContext = (language) => ({
+  t: createI18n(language).t,
+  formatter: createFormatter(language, { regionCode: 'GB' }),
+});
 
 test.each([
   [1e-30, '<0.001'],

@@ -33,6 +33,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingTop: SPACING.xs,
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },

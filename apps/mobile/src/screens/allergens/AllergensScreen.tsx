@@ -58,7 +58,6 @@ export function AllergensScreen(): ReactElement {
         data={allergens}
         keyExtractor={({ id }) => id}
         windowSize={7}
-        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
