@@ -42,7 +42,7 @@ defineScreenshots('exposure-form', '/log/exposure?scenario=long-names', async ({
   await press(t('common.categories.pollen'));
   await capture('filled');
   await press(t('forms.exposure.repeat'), 'switch');
-  await page.getByLabel(t('forms.note.label')).scrollIntoViewIfNeeded();
+  await page.getByLabel(t('forms.note.label'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('repeat');
   await press(t('forms.exposure.dayCount', { dayCount: 7 }));
   await capture('repeat-range');
