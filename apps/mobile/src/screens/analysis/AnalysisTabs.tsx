@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { TAB_BAR_PROPS } from '../../components/tab-bar-props';
 import { Touchable } from '../../components/Touchable';
 import { SIZE, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/use-theme';
@@ -12,7 +13,7 @@ export function AnalysisTabs(): ReactElement {
   const { t } = useTranslation();
   const selectedTab = useAnalysisStore((state) => state.tab);
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View {...TAB_BAR_PROPS} style={styles.tabs}>
       {ANALYSIS_TABS.map((tab) => (
         <Touchable
           key={tab}
