@@ -15,16 +15,14 @@ export async function listSeriousViolations(page) {
 }
 
 export async function listSmallTargets(page) {
-  const controls = await page
-    .locator(CONTROL_SELECTOR)
-    .evaluateAll((elements) =>
-      elements
-        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-        .map((element) => ({
-          name: element.ariaLabel ?? element.textContent,
-          width: element.offsetWidth,
-          height: element.offsetHeight,
-        })),
-    );
+  const controls = await page.locator(CONTROL_SELECTOR).evaluateAll((elements) =>
+    elements
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+      .map((element) => ({
+        name: element.ariaLabel ?? element.textContent,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
+  );
   return controls.filter(({ width, height }) => Math.min(width, height) < SIZE.touchTarget);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../analysis/group-by';
-import { getLocalDate } from '../diary';
+import { getLocalDate, getRating } from '../diary';
 import type { LocalDate, MedicationIntake, SymptomEntry, TimedRecords, Timestamp } from '../diary';
 
 export interface MedicationUse {
@@ -21,11 +21,6 @@ export function collectExposureDates({ exposures, foods }: TimedRecords, allerge
     ...exposures.filter(({ allergenId }) => allergenIds.includes(allergenId)),
     ...foods.filter((food) => food.allergenIds.some((id) => allergenIds.includes(id))),
   ]);
-}
-
-export function getRating({ ratings }: SymptomEntry, fieldId: string): number | undefined {
-  // An id such as `constructor` also names an inherited property.
-  return Object.hasOwn(ratings, fieldId) ? ratings[fieldId] : undefined;
 }
 
 /** Returns the highest rating of the field on each date that has one. */

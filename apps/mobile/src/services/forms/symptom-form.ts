@@ -4,11 +4,6 @@ import { getOptionalText, type FormContext, type FormModel } from './form-model'
 
 type Ratings = Record<string, number>;
 
-/** A field id can be any string, such as `constructor`, so inherited properties must not count. */
-export function getRating(ratings: Ratings, fieldId: string): number | undefined {
-  return Object.hasOwn(ratings, fieldId) ? ratings[fieldId] : undefined;
-}
-
 /** Returns a copy of `ratings`. An undefined `rating` leaves the field unrated. */
 export function setRating(ratings: Ratings, fieldId: string, rating: number | undefined): Ratings {
   const ratingsById = new Map(Object.entries(ratings));

@@ -1,3 +1,4 @@
+import { getRating } from '@catkin/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { ListCard } from '../../../components/ListCard';
 import { SPACING } from '../../../constants/layout';
-import { getRating, listRatableFields, setRating } from '../../../services/forms/symptom-form';
+import { listRatableFields, setRating } from '../../../services/forms/symptom-form';
 import { FormField } from '../FormField';
 import { NoteField } from '../NoteField';
 import type { FormState } from '../use-record-form';
@@ -38,7 +39,7 @@ export function SymptomInputs({ form }: { form: FormState<'entries'> }): ReactEl
             <RatingRow
               key={field.id}
               field={field}
-              rating={getRating(ratings, field.id)}
+              rating={getRating(form.values, field.id)}
               onChange={(rating) => form.updateValues({ ratings: setRating(ratings, field.id, rating) })}
             />
           ))}
