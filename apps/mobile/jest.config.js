@@ -23,4 +23,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+  // Each route suite leaves its module graph in the worker's heap, so workers are restarted before it fills.
+  workerIdleMemoryLimit: '1GB',
+};

@@ -19,7 +19,7 @@ export async function logRecord(page, formName, time, fillForm) {
   await page.getByRole('textbox', { name: 'Time', exact: true }).fill(time);
   await press(page, 'Done');
   await press(page, 'Save');
-  await page.getByRole('button', { name: 'Save', exact: true }).waitFor({ state: 'detached' });
+  await page.waitForURL((url) => url.pathname === '/');
 }
 
 export async function rateSymptoms(page, ratings) {

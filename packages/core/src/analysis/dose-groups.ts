@@ -10,7 +10,7 @@ import { getLagBoundsMs } from './windows';
 /** Doses this close are equal: 0.1 + 0.2 portions must match 0.3. */
 const DOSE_TOLERANCE = 1e-9;
 
-/** Returns the summed weight of the events in the window of each rated row that has any. */
+/** Returns the summed weight of the events in the window of each rated row that has one or more. */
 function sumDosesByRow(
   timeline: Timeline,
   ratings: Int8Array,

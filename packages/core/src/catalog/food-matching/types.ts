@@ -48,7 +48,7 @@ export type Exclusions = Map<Token, string[]>;
 export interface Grammar {
   /** Pairs of an inflected ending and the ending of its base form. */
   inflections: string[][];
-  /** The letters that may follow a part of a compound. Only a language that compounds freely has any. */
+  /** The letters that may follow a part of a compound. Empty unless the language compounds freely. */
   linkingElements: string[];
   /** True where the modifier follows its noun ("lait de soja"), false where it precedes it ("soy milk"). */
   hasTrailingModifiers: boolean;
