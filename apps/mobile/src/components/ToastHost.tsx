@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACING } from '../constants/layout';
@@ -23,6 +23,8 @@ function getTimeoutMs({ action, isError }: Toast, hasScreenReader?: boolean): nu
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Large text makes a footer button taller.
+  const marginBottom = Math.max(0, useWindowDimensions().fontScale - 1) * SIZE.button;
   const toast = useToastStore((state) => state.toast);
   const { data: hasScreenReader } = useDiaryQuery(['hasScreenReader'], ({ screenReader }) => screenReader.isEnabled());
 
@@ -41,9 +43,11 @@ export function ToastHost(): ReactElement | null {
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <View
-        onLayout={({ nativeEvent }) => useToastStore.setState({ toastHeight: nativeEvent.layout.height })}
+        onLayout={({ nativeEvent }) =>
+          useToastStore.setState({ toastHeight: nativeEvent.layout.height + marginBottom })
+        }
         role={isError ? 'alert' : 'status'}
-        style={[styles.toast, isError && styles.error]}
+        style={[styles.toast, isError && styles.error, { marginBottom }]}
       >
         {isError && <Icon name="alert-circle" color="onError" />}
         <AppText color={isError ? 'onError' : 'onInverseSurface'} style={styles.message}>
@@ -68,7 +72,7 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
+  container: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
